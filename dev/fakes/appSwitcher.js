@@ -1,0 +1,11 @@
+export const createFakeAppSwitcher = () => {
+  let isContentHidden = false;
+  return {
+    setContentHidden: isHidden => {
+      isContentHidden = isHidden;
+    },
+
+    // Test controls
+    isContentHidden: () => isContentHidden,
+  };
+};

@@ -1,0 +1,16 @@
+export const createFakeCrashReporter = () => {
+  const errors = [];
+  const events = [];
+  return {
+    captureError: error => {
+      errors.push(error);
+    },
+    captureEvent: (name, data) => {
+      events.push({ name, data });
+    },
+
+    // Test controls
+    getErrors: () => errors,
+    getEvents: () => events,
+  };
+};
