@@ -1,0 +1,90 @@
+// Package databasetest gives each test its own migrated PostgreSQL database.
+//
+// TEST_DATABASE_URL selects the server; its role must be allowed to create
+// databases. The default is the local server's Unix socket.
+package databasetest
+
+import (
+	"cmp"
+	"context"
+	"database/sql"
+	"net/url"
+	"os"
+	"strconv"
+	"testing"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/peterldowns/pgtestdb"
+	"github.com/peterldowns/pgtestdb/migrators/common"
+	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+
+	"sheaf/server/internal/database"
+	"sheaf/server/migrations"
+)
+
+const (
+	defaultServerURL   = "postgres:///postgres"
+	maxConnectionCount = 4
+)
+
+// Open returns a pool on a new migrated database.
+func Open(t testing.TB) *gorm.DB {
+	t.Helper()
+	return OpenURL(t, CreateMigrated(t))
+}
+
+// OpenURL returns a pool on databaseURL that is closed when the test ends.
+func OpenURL(t testing.TB, databaseURL string) *gorm.DB {
+	t.Helper()
+	db, err := database.Open(databaseURL, maxConnectionCount)
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, database.Close(db)) })
+	return db
+}
+
+// CreateMigrated creates a migrated database and returns its URL.
+func CreateMigrated(t testing.TB) string {
+	t.Helper()
+	return pgtestdb.Custom(t, loadServerConfig(t), gooseMigrator{}).URL()
+}
+
+// CreateEmpty creates a database without tables and returns its URL.
+func CreateEmpty(t testing.TB) string {
+	t.Helper()
+	return pgtestdb.Custom(t, loadServerConfig(t), pgtestdb.NoopMigrator{}).URL()
+}
+
+func loadServerConfig(t testing.TB) pgtestdb.Config {
+	t.Helper()
+	server, err := pgx.ParseConfig(cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultServerURL))
+	require.NoError(t, err)
+	return pgtestdb.Config{
+		DriverName: "pgx",
+		// The host option overrides Host, and can also be a socket directory.
+		Host:                      "localhost",
+		Options:                   url.Values{"host": {server.Host}}.Encode(),
+		Port:                      strconv.Itoa(int(server.Port)),
+		User:                      server.User,
+		Password:                  server.Password,
+		Database:                  server.Database,
+		TestRole:                  &pgtestdb.Role{Username: server.User, Password: server.Password},
+		ForceTerminateConnections: true,
+	}
+}
+
+type gooseMigrator struct{}
+
+func (gooseMigrator) Hash() (string, error) {
+	return common.HashDirs(migrations.Files, "*.sql", ".")
+}
+
+func (gooseMigrator) Migrate(ctx context.Context, _ *sql.DB, template pgtestdb.Config) error {
+	db, err := database.Open(template.URL(), maxConnectionCount)
+	if err != nil {
+		return err
+	}
+	defer database.Close(db)
+	_, err = database.Migrate(ctx, db)
+	return err
+}
