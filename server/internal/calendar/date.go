@@ -2,6 +2,7 @@
 package calendar
 
 import (
+	"cmp"
 	"database/sql/driver"
 	"fmt"
 	"time"
@@ -26,10 +27,11 @@ func DateOf(timestamp time.Time) Date {
 	return NewDate(timestamp.Date())
 }
 
-// ParseDate parses a date in the format YYYY-MM-DD.
+// ParseDate parses a date in the format YYYY-MM-DD. It rejects the year 0000,
+// which PostgreSQL cannot store.
 func ParseDate(text string) (Date, error) {
 	midnight, err := time.Parse(time.DateOnly, text)
-	if err != nil {
+	if err != nil || midnight.Year() == 0 {
 		return Date{}, fmt.Errorf("%q is not a date in the format YYYY-MM-DD", text)
 	}
 	return DateOf(midnight), nil
@@ -55,6 +57,9 @@ func (d Date) Before(other Date) bool { return d.unixDays < other.unixDays }
 
 // After reports whether d is later than other.
 func (d Date) After(other Date) bool { return d.unixDays > other.unixDays }
+
+// Compare returns -1, 0 or +1 if d is before, equal to or after other.
+func (d Date) Compare(other Date) int { return cmp.Compare(d.unixDays, other.unixDays) }
 
 // String returns the date in the format YYYY-MM-DD.
 func (d Date) String() string { return d.Time().Format(time.DateOnly) }
