@@ -6,7 +6,19 @@ CREATE TABLE devices (
     platform text NOT NULL CHECK (platform IN ('ios', 'android')),
     registered_at timestamptz NOT NULL
 );
-CREATE INDEX devices_user_id_index ON devices (user_id);
+CREATE INDEX devices_user_id_idx ON devices (user_id);
+
+-- Revocation keeps the session's row, so the foreign key does not cover it.
+-- +goose StatementBegin
+CREATE FUNCTION delete_session_device() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    DELETE FROM devices WHERE session_id = NEW.id;
+    RETURN NULL;
+END
+$$;
+-- +goose StatementEnd
+CREATE TRIGGER delete_device_on_revocation AFTER UPDATE OF revoked_at ON sessions
+    FOR EACH ROW WHEN (NEW.revoked_at IS NOT NULL) EXECUTE FUNCTION delete_session_device();
 
 CREATE TABLE notifications (
     id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
@@ -22,7 +34,7 @@ CREATE TABLE notification_subjects (
     item_id uuid NOT NULL,
     PRIMARY KEY (notification_id, commodity_code, item_id)
 );
-CREATE INDEX notification_subjects_item_id_index ON notification_subjects (item_id);
+CREATE INDEX notification_subjects_item_id_idx ON notification_subjects (item_id);
 
 CREATE TABLE notification_recipients (
     user_id uuid NOT NULL REFERENCES users (id) ON DELETE CASCADE,
@@ -31,4 +43,5 @@ CREATE TABLE notification_recipients (
 );
 
 -- +goose Down
+DROP FUNCTION delete_session_device CASCADE;
 DROP TABLE notification_recipients, notification_subjects, notifications, devices;

@@ -76,7 +76,14 @@ func Record(tx *gorm.DB, publication Publication) error {
 // Withdraw removes the forecast or briefing itemID from all notifications. A
 // notification without subjects is not delivered.
 func Withdraw(tx *gorm.DB, itemID uuid.UUID) error {
-	if err := tx.Exec(`DELETE FROM notification_subjects WHERE item_id = ?`, itemID).Error; err != nil {
+	return RetainSubjects(tx, itemID, []string{})
+}
+
+// RetainSubjects removes the subjects of itemID that are not in commodityCodes.
+func RetainSubjects(tx *gorm.DB, itemID uuid.UUID, commodityCodes []string) error {
+	err := tx.Exec(`DELETE FROM notification_subjects WHERE item_id = ? AND commodity_code <> ALL (?::text[])`,
+		itemID, pq.StringArray(commodityCodes)).Error
+	if err != nil {
 		return fmt.Errorf("delete notification subjects of item %s: %w", itemID, err)
 	}
 	return nil
