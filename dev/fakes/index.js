@@ -1,6 +1,5 @@
 import { version } from '../../package.json';
 import { createFakeAppState } from './appState';
-import { createFakeAppSwitcher } from './appSwitcher';
 import { createMemoryBackingStore } from './backingStore';
 import { createFakeCrashReporter } from './crashReporter';
 import { createFakeDeviceAuth } from './deviceAuth';
@@ -10,6 +9,7 @@ import { createFakeFiles } from './files';
 import { createFakeHaptics } from './haptics';
 import { createFakeLinking } from './linking';
 import { createFakeNetwork } from './network';
+import { createFakePrivacyScreen } from './privacyScreen';
 import { createFakePushService } from './push';
 import { createFakeShare } from './share';
 import { createFakeSecureStorage, createFakeStorage } from './storage';
@@ -37,7 +37,7 @@ export const createFakeServices = ({
     secureStorage: createFakeSecureStorage(backingStore),
     network,
     appState: createFakeAppState(),
-    appSwitcher: createFakeAppSwitcher(),
+    privacyScreen: createFakePrivacyScreen(),
     deviceAuth: createFakeDeviceAuth(backingStore),
     files,
     share: createFakeShare(files),
