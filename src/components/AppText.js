@@ -1,0 +1,36 @@
+import { StyleSheet, Text } from 'react-native';
+
+import { maxFontScales, typography, useTheme } from '../theme';
+
+/**
+ * `variant` is a key of `typography`. `color` is a key or a value of the theme's
+ * colours. `tabular` gives all digits the same width.
+ */
+const AppText = ({
+  variant = 'body',
+  color = 'text',
+  align,
+  tabular = false,
+  style,
+  ...textProps
+}) => {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScales.content}
+      style={[
+        typography[variant],
+        { color: colors[color] ?? color, textAlign: align },
+        tabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+};
+
+export default AppText;
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,15 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useThemedStyles } from '../theme';
+
+const Divider = ({ style }) => {
+  const styles = useThemedStyles(createStyles);
+  return <View style={[styles.divider, style]} />;
+};
+
+export default Divider;
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    divider: { height: 1, backgroundColor: colors.border },
+  });

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme';
+import AppText from './AppText';
+
+/** The heading above a card. `trailing` is a caption at its right. */
+const SectionLabel = ({ trailing, style, children }) => (
+  <View style={[styles.row, style]}>
+    <AppText role="heading" variant="label" color="textSecondary">
+      {children}
+    </AppText>
+    {trailing ? (
+      <AppText variant="caption" color="textSecondary">
+        {trailing}
+      </AppText>
+    ) : null}
+  </View>
+);
+
+export default SectionLabel;
+
+const styles = StyleSheet.create({
+  row: {
+    paddingHorizontal: spacing.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

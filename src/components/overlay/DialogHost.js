@@ -1,0 +1,49 @@
+import { useCallback, useRef, useState } from 'react';
+
+import { ConfirmContext } from '../../hooks/useConfirm';
+import Dialog from './Dialog';
+import Overlay from './Overlay';
+import PortalHost from './PortalHost';
+
+/**
+ * Shows one dialog at a time: a new request cancels the open one. The portal
+ * host is inside the context, so that a sheet's content can request a dialog.
+ */
+const DialogHost = ({ children }) => {
+  const [options, setOptions] = useState(null);
+  const [isVisible, setIsVisible] = useState(false);
+  const resolveRef = useRef(null);
+
+  const requestConfirmation = useCallback(nextOptions => {
+    resolveRef.current?.(false);
+    setOptions(nextOptions);
+    setIsVisible(true);
+    return new Promise(resolve => {
+      resolveRef.current = resolve;
+    });
+  }, []);
+
+  const handleAnswer = isConfirmed => {
+    setIsVisible(false);
+    resolveRef.current(isConfirmed);
+  };
+
+  return (
+    <ConfirmContext value={requestConfirmation}>
+      <PortalHost>
+        {children}
+        <Overlay isVisible={isVisible} onClose={() => handleAnswer(false)}>
+          {progress => (
+            <Dialog
+              options={options}
+              progress={progress}
+              onAnswer={handleAnswer}
+            />
+          )}
+        </Overlay>
+      </PortalHost>
+    </ConfirmContext>
+  );
+};
+
+export default DialogHost;

@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTimingValue } from '../../hooks/useTimingValue';
+import { ToastContext } from '../../hooks/useToast';
+import { sizes, spacing } from '../../theme';
+import Notice from '../Notice';
+import Touchable from '../Touchable';
+
+const TOAST_DURATION_MS = 6000;
+
+/** Appears over the header, where the keyboard cannot cover it. */
+const Toast = ({ message, tone = 'error', onDismiss }) => {
+  const insets = useSafeAreaInsets();
+  const opacity = useTimingValue(1, { initialValue: 0 });
+  // Notice announces errors itself.
+  useAnnouncement(tone !== 'error' && message);
+
+  return (
+    <Animated.View
+      style={[styles.toast, { top: insets.top + spacing.xs, opacity }]}
+    >
+      <Touchable onPress={onDismiss}>
+        <Notice message={message} tone={tone} style={styles.notice} />
+      </Touchable>
+    </Animated.View>
+  );
+};
+
+const ToastHost = ({ children }) => {
+  const [toast, setToast] = useState(null);
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+};
+
+export default ToastHost;
+
+const styles = StyleSheet.create({
+  toast: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  notice: { minHeight: sizes.control + spacing.sm },
+});

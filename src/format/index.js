@@ -1,0 +1,4 @@
+export * from './dates';
+export { configureFormat } from './locale';
+export * from './numbers';
+export * from './parseDecimal';
