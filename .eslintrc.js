@@ -20,6 +20,7 @@ module.exports = {
       env: { node: true },
       parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
     },
-    { files: ['e2e/**'], env: { browser: true, node: true } },
+    { files: ['dev/**', 'e2e/**'], env: { browser: true, node: true } },
+    { files: ['*.test.js'], env: { node: true } },
   ],
 };

@@ -1,7 +1,7 @@
 import http from 'node:http';
 import { text } from 'node:stream/consumers';
 import { setTimeout as delay } from 'node:timers/promises';
-import { FAULT_NAMES, createStubApi } from './createStubApi.js';
+import { FAULT_NAMES } from './createStubApi.js';
 import { createJsonResponse } from './responses.js';
 
 const CHUNK_INTERVAL_MS = 120;
@@ -32,9 +32,8 @@ const writeResponse = async (response, { status, headers, chunks, ending }) => {
   }
 };
 
-export const createStubServer = () => {
-  const api = createStubApi();
-  return http.createServer(async (request, response) => {
+export const createStubServer = api =>
+  http.createServer(async (request, response) => {
     const { method, url, headers } = request;
     const [path, search] = url.split('?');
     try {
@@ -50,4 +49,3 @@ export const createStubServer = () => {
       response.destroy();
     }
   });
-};
