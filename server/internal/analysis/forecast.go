@@ -40,3 +40,23 @@ func (f Forecast) FindPointNear(date calendar.Date) (Point, bool) {
 func (f Forecast) FindPointAtWeeks(horizonWeeks int) (Point, bool) {
 	return f.FindPointNear(f.AsOfDate.AddWeeks(horizonWeeks))
 }
+
+// FindActuals returns the price at each week after AsOfDate, up to the last
+// point. A week that has a point uses its date, so that the price equals the
+// outcome in ComputeAccuracy.
+func (f Forecast) FindActuals(series Series) Series {
+	var actuals Series
+	for horizonWeeks := 1; len(f.Points) > 0; horizonWeeks++ {
+		date := f.AsOfDate.AddWeeks(horizonWeeks)
+		if point, found := f.FindPointAtWeeks(horizonWeeks); found {
+			date = point.Date
+		}
+		if date.After(f.Points[len(f.Points)-1].Date) {
+			break
+		}
+		if price, found := series.FindPriceOn(date); found {
+			actuals = append(actuals, Observation{date, price.Value})
+		}
+	}
+	return actuals
+}

@@ -13,6 +13,8 @@ const (
 	WeeksPerYear = 52
 	// MinSeasonalYears is the number of years that a curve, and each of its weeks, needs.
 	MinSeasonalYears = 3
+	// BaseIndex is the index of a year's base price.
+	BaseIndex = 100
 
 	minWeeksPerYear = 40
 	firstBaseWeek   = 49
@@ -84,13 +86,13 @@ func ComputeSeasonal(series Series, currentYear, yearCount int) (Seasonal, bool)
 	return seasonal, true
 }
 
-// ConvertToPrices returns the index curve as prices, where 100 is basePrice.
-func (c Curve) ConvertToPrices(basePrice float64) Curve {
-	return c.MapValues(func(index float64) float64 { return index * basePrice / 100 })
+// Scale returns the index curve on the scale where BaseIndex equals base,
+// rounded to decimalCount decimals.
+func (c Curve) Scale(base float64, decimalCount int) Curve {
+	return c.mapValues(func(index float64) float64 { return Round(index*(base/BaseIndex), decimalCount) })
 }
 
-// MapValues returns the curve with transform applied to each of its values.
-func (c Curve) MapValues(transform func(float64) float64) Curve {
+func (c Curve) mapValues(transform func(float64) float64) Curve {
 	for weekIndex, value := range c {
 		if value != nil {
 			c[weekIndex] = new(transform(*value))
@@ -100,7 +102,7 @@ func (c Curve) MapValues(transform func(float64) float64) Curve {
 }
 
 func convertToIndexes(prices Curve, basePrice float64) Curve {
-	return prices.MapValues(func(price float64) float64 { return 100 * price / basePrice })
+	return prices.mapValues(func(price float64) float64 { return BaseIndex * price / basePrice })
 }
 
 // computeWeeklyPrices returns each week's mean price or, for a week without

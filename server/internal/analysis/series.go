@@ -34,6 +34,15 @@ func (s Series) FindLatest(date calendar.Date) (Observation, bool) {
 	return s[count-1], true
 }
 
+// FindNext returns the earliest observation after date.
+func (s Series) FindNext(date calendar.Date) (Observation, bool) {
+	count := s.countUpTo(date)
+	if count == len(s) {
+		return Observation{}, false
+	}
+	return s[count], true
+}
+
 // FindPriceOn returns the latest observation on or before date that is at most
 // MaxPriceAgeDays old. There is none after the last observation of the series.
 func (s Series) FindPriceOn(date calendar.Date) (Observation, bool) {
