@@ -13,6 +13,11 @@ CREATE TABLE users (
     created_at timestamptz NOT NULL DEFAULT now()
 );
 
+-- Distinguishes a repeated erasure from the erasure of an unknown id.
+CREATE TABLE erased_users (
+    id_hash bytea PRIMARY KEY
+);
+
 -- One row per sign-in. Logout deletes the row and everything that references
 -- it. Revocation only sets revoked_at, so that the conversations remain.
 CREATE TABLE sessions (
@@ -67,4 +72,4 @@ CREATE TABLE outbox_messages (
 CREATE INDEX outbox_messages_user_id_idx ON outbox_messages (user_id);
 
 -- +goose Down
-DROP TABLE outbox_messages, throttle_events, password_codes, api_keys, sessions, users;
+DROP TABLE outbox_messages, throttle_events, password_codes, api_keys, sessions, erased_users, users;

@@ -1,0 +1,114 @@
+package httpapi
+
+import (
+	"cmp"
+	"context"
+	"mime"
+	"net/http"
+	"strconv"
+	"strings"
+	"time"
+
+	"github.com/gin-contrib/gzip"
+	"github.com/gin-gonic/gin"
+)
+
+const minCompressedBytes = 1024
+
+type requestLimits struct {
+	maxBodyBytes int64
+	timeout      time.Duration
+}
+
+var (
+	// The timeout is below the app's own, so that the app receives the 503.
+	clientLimits   = requestLimits{maxBodyBytes: 64 << 10, timeout: 15 * time.Second}
+	providerLimits = requestLimits{maxBodyBytes: 20 << 20, timeout: 5 * time.Minute}
+)
+
+func getLimits(c *gin.Context) requestLimits {
+	if getOperation(c).securityScheme == apiKeyScheme {
+		return providerLimits
+	}
+	return clientLimits
+}
+
+func setDefaultHeaders(c *gin.Context) {
+	c.Header("Cache-Control", "no-store")
+	c.Header("X-Content-Type-Options", "nosniff")
+}
+
+// limitDuration cancels a subscription when serverCtx is done, and any other
+// request after its timeout.
+func limitDuration(serverCtx context.Context) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		var ctx context.Context
+		var cancel context.CancelFunc
+		if getOperation(c).isSubscription {
+			ctx, cancel = context.WithCancel(c.Request.Context())
+			unregister := context.AfterFunc(serverCtx, cancel)
+			defer unregister()
+		} else {
+			ctx, cancel = context.WithTimeout(c.Request.Context(), getLimits(c).timeout)
+		}
+		defer cancel()
+		c.Request = c.Request.WithContext(ctx)
+		c.Next()
+	}
+}
+
+// limitBodySize refuses an oversized Content-Length without reading the body.
+func limitBodySize(c *gin.Context) error {
+	maxBodyBytes := getLimits(c).maxBodyBytes
+	if c.Request.ContentLength > maxBodyBytes {
+		return &http.MaxBytesError{Limit: maxBodyBytes}
+	}
+	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBodyBytes)
+	return nil
+}
+
+func (s *Services) authenticateRequest(c *gin.Context) error {
+	switch getOperation(c).securityScheme {
+	case accessTokenScheme:
+		principal, err := s.Accounts.AuthenticateAccessToken(c.Request.Context(), getBearerToken(c))
+		if err != nil {
+			return err
+		}
+		c.Set(principalKey, principal)
+	case apiKeyScheme:
+		keyName, err := s.APIKeys.AuthenticateKey(c.Request.Context(), getBearerToken(c))
+		if err != nil {
+			return err
+		}
+		c.Set(apiKeyNameKey, keyName)
+	}
+	return nil
+}
+
+func getBearerToken(c *gin.Context) string {
+	scheme, token, _ := strings.Cut(c.GetHeader("Authorization"), " ")
+	if !strings.EqualFold(scheme, "Bearer") {
+		return ""
+	}
+	return strings.TrimSpace(token)
+}
+
+func compressJSON() gin.HandlerFunc {
+	return gzip.Gzip(gzip.BestSpeed,
+		gzip.WithMinLength(minCompressedBytes),
+		gzip.WithCustomShouldCompressFn(func(c *gin.Context) bool {
+			return getOperation(c).isCompressible && acceptsGzip(c)
+		}))
+}
+
+// acceptsGzip reports whether Accept-Encoding lists gzip with a non-zero weight.
+func acceptsGzip(c *gin.Context) bool {
+	for entry := range strings.SplitSeq(c.GetHeader("Accept-Encoding"), ",") {
+		encoding, parameters, err := mime.ParseMediaType(entry)
+		if err == nil && encoding == "gzip" {
+			weight, err := strconv.ParseFloat(cmp.Or(parameters["q"], "1"), 64)
+			return err == nil && weight > 0
+		}
+	}
+	return false
+}

@@ -1,0 +1,39 @@
+package httpapi
+
+import (
+	"log/slog"
+	"time"
+
+	"gorm.io/gorm"
+
+	"sheaf/server/internal/account"
+	"sheaf/server/internal/mail"
+)
+
+// Settings configures the services.
+type Settings struct {
+	Account        account.Settings
+	MediaDirectory string
+	Logger         *slog.Logger
+}
+
+// Services holds the domain services of one server process.
+type Services struct {
+	db *gorm.DB
+
+	Accounts *account.Service
+	APIKeys  *account.APIKeyService
+	Outbox   *mail.Outbox
+}
+
+// NewServices constructs all services on db, with now as their clock.
+func NewServices(db *gorm.DB, now func() time.Time, settings Settings) (*Services, error) {
+	outbox := mail.NewOutbox(db, now)
+	accounts, err := account.NewService(db, now, outbox, settings.Account)
+	if err != nil {
+		return nil, err
+	}
+	services := &Services{db: db, Accounts: accounts, Outbox: outbox}
+	services.APIKeys = account.NewAPIKeyService(db, now)
+	return services, nil
+}
