@@ -1,11 +1,25 @@
+const fs = require('node:fs');
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const envFileStats = fs.statSync(path.join(__dirname, '.env'), {
+  throwIfNoEntry: false,
+});
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const config = {
+  // Babel inlines the build's settings, so a change must invalidate the cache.
+  cacheVersion: JSON.stringify([
+    process.env.API_BASE_URL,
+    process.env.SENTRY_DSN,
+    envFileStats?.mtimeMs,
+  ]),
+};
+
+module.exports = withSentryConfig(
+  mergeConfig(getDefaultConfig(__dirname), config),
+  {
+    includeWebReplay: false,
+    includeWebFeedback: false,
+  },
+);

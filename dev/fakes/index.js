@@ -4,6 +4,7 @@ import { createMemoryBackingStore } from './backingStore';
 import { createFakeCrashReporter } from './crashReporter';
 import { createFakeDeviceAuth } from './deviceAuth';
 import FakeLinearGradient from './FakeLinearGradient';
+import FakeSafeAreaProvider from './FakeSafeAreaProvider';
 import FakeWebView from './FakeWebView';
 import { createFakeFiles } from './files';
 import { createFakeHaptics } from './haptics';
@@ -51,7 +52,11 @@ export const createFakeServices = ({
     },
     haptics: createFakeHaptics(),
     createUuid: () => crypto.randomUUID(),
-    components: { LinearGradient: FakeLinearGradient, WebView: FakeWebView },
+    components: {
+      LinearGradient: FakeLinearGradient,
+      SafeAreaProvider: FakeSafeAreaProvider,
+      WebView: FakeWebView,
+    },
     ...overrides,
   };
 };

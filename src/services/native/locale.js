@@ -1,0 +1,9 @@
+import {
+  getNumberFormatSettings,
+  uses24HourClock,
+} from 'react-native-localize';
+
+export const readLocale = () => ({
+  ...getNumberFormatSettings(),
+  uses24HourClock: uses24HourClock(),
+});
