@@ -8,6 +8,7 @@ import (
 
 	"sheaf/server/internal/account"
 	"sheaf/server/internal/mail"
+	"sheaf/server/internal/market"
 )
 
 // Settings configures the services.
@@ -24,6 +25,7 @@ type Services struct {
 	Accounts *account.Service
 	APIKeys  *account.APIKeyService
 	Outbox   *mail.Outbox
+	Market   *market.Service
 }
 
 // NewServices constructs all services on db, with now as their clock.
@@ -35,5 +37,6 @@ func NewServices(db *gorm.DB, now func() time.Time, settings Settings) (*Service
 	}
 	services := &Services{db: db, Accounts: accounts, Outbox: outbox}
 	services.APIKeys = account.NewAPIKeyService(db, now)
+	services.Market = market.NewService(db, now)
 	return services, nil
 }

@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"sheaf/server/internal/analysis"
 	"sheaf/server/internal/apperror"
@@ -18,8 +17,6 @@ import (
 	"sheaf/server/internal/notification"
 	"sheaf/server/internal/oapi"
 )
-
-const forecastInsertBatchSize = 500
 
 // PublishForecasts stores all forecasts of a batch or, if one is invalid, none.
 //
@@ -46,17 +43,10 @@ func (s *Service) PublishForecasts(ctx context.Context, batch oapi.ForecastBatch
 		}
 		plan := planPublication(submissions, stored)
 		result.Items = plan.items
-		if len(plan.changes) == 0 {
-			return nil
-		}
 		if err := completeSubmissions(tx, validator, plan.additions); err != nil {
 			return err
 		}
-		rows := mapSlice(plan.changes, func(change *submission) forecastRow { return change.row })
-		if err := upsertForecasts(tx, rows); err != nil {
-			return err
-		}
-		return recordNotification(tx, rows, validator.now)
+		return plan.store(tx, validator.now)
 	})
 	return result, err
 }
@@ -100,38 +90,6 @@ func loadRowsWithSameAsOf(tx *gorm.DB, submissions []*submission) ([]forecastRow
 	return rows, nil
 }
 
-type publicationPlan struct {
-	items []oapi.ForecastBatchItem
-	// changes become the last publication of their asOf.
-	changes []*submission
-	// additions are the changes whose content is not stored yet.
-	additions []*submission
-}
-
-func planPublication(submissions []*submission, stored []forecastRow) publicationPlan {
-	idsByHash := make(map[string]uuid.UUID)
-	lastIDs := make(map[asOfKey]uuid.UUID)
-	for _, row := range stored {
-		idsByHash[row.ContentHash], lastIDs[row.getAsOfKey()] = row.ID, row.ID
-	}
-	var plan publicationPlan
-	for _, submission := range submissions {
-		row := &submission.row
-		if id, isStored := idsByHash[row.ContentHash]; isStored {
-			row.ID = id
-		} else {
-			plan.additions = append(plan.additions, submission)
-		}
-		isChange := lastIDs[row.getAsOfKey()] != row.ID
-		if isChange {
-			plan.changes = append(plan.changes, submission)
-		}
-		idsByHash[row.ContentHash], lastIDs[row.getAsOfKey()] = row.ID, row.ID
-		plan.items = append(plan.items, oapi.ForecastBatchItem{ID: row.ID, CommodityCode: row.CommodityCode, IsNew: isChange})
-	}
-	return plan
-}
-
 // completeSubmissions loads each commodity's prices once for all its submissions.
 func completeSubmissions(tx *gorm.DB, validator *validator, submissions []*submission) error {
 	datesByCode := make(map[string][]calendar.Date)
@@ -154,39 +112,4 @@ func completeSubmissions(tx *gorm.DB, validator *validator, submissions []*submi
 		submission.complete(validator, seriesByCode[submission.row.CommodityCode])
 	}
 	return validator.Err()
-}
-
-// upsertForecasts inserts rows. A stored row keeps its content and only becomes
-// the last publication.
-func upsertForecasts(tx *gorm.DB, rows []forecastRow) error {
-	republication := clause.OnConflict{
-		Columns: []clause.Column{{Name: "id"}},
-		DoUpdates: clause.Assignments(map[string]any{
-			"publication_number": gorm.Expr("DEFAULT"),
-			"published_at":       gorm.Expr("excluded.published_at"),
-		}),
-	}
-	if err := tx.Clauses(republication).CreateInBatches(rows, forecastInsertBatchSize).Error; err != nil {
-		return fmt.Errorf("insert %d forecasts: %w", len(rows), err)
-	}
-	return replaceContentVersions(tx, mapSlice(rows, func(row forecastRow) string { return row.CommodityCode })...)
-}
-
-// recordNotification announces the rows that are now the latest of their
-// commodity, unless they are back-filled.
-func recordNotification(tx *gorm.DB, rows []forecastRow, now time.Time) error {
-	var recentIDs pq.StringArray
-	for _, row := range rows {
-		if !analysis.IsBackfilled(row.AsOf, now) {
-			recentIDs = append(recentIDs, row.ID.String())
-		}
-	}
-	var subjects []notification.Subject
-	err := tx.Raw(`
-		SELECT commodity_code, id AS item_id FROM forecasts AS forecast
-		WHERE id = ANY(?::uuid[]) AND NOT `+isSupersededSQL, recentIDs).Scan(&subjects).Error
-	if err != nil {
-		return fmt.Errorf("find the latest of %d forecasts: %w", len(recentIDs), err)
-	}
-	return notification.Record(tx, notification.Publication{Kind: oapi.NotificationKindForecast, CreatedAt: now, Subjects: subjects})
 }
