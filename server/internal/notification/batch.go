@@ -48,8 +48,8 @@ const batchQuery = `
 		FROM notification_recipients AS recipient
 		JOIN notifications ON notifications.id = recipient.notification_id
 		JOIN LATERAL (
-			SELECT array_agg(code ORDER BY name) AS commodity_codes,
-				array_agg(name ORDER BY name) AS commodity_names,
+			SELECT array_agg(code ORDER BY display_order) AS commodity_codes,
+				array_agg(name ORDER BY display_order) AS commodity_names,
 				(array_agg(item_id))[1] AS item_id
 			FROM (
 				SELECT DISTINCT ON (commodity_code) commodity_code, item_id FROM notification_subjects
