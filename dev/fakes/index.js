@@ -26,6 +26,7 @@ export const createFakeServices = ({
   config,
   ...overrides
 } = {}) => {
+  const appState = overrides.appState ?? createFakeAppState();
   const network = overrides.network ?? createFakeNetwork(backingStore);
   const files = overrides.files ?? createFakeFiles(backingStore, network);
   return {
@@ -37,12 +38,12 @@ export const createFakeServices = ({
     storage: createFakeStorage(backingStore),
     secureStorage: createFakeSecureStorage(backingStore),
     network,
-    appState: createFakeAppState(),
+    appState,
     privacyScreen: createFakePrivacyScreen(),
     deviceAuth: createFakeDeviceAuth(backingStore),
     files,
     share: createFakeShare(files),
-    push: createFakePushService(backingStore),
+    push: createFakePushService(backingStore, appState),
     linking: createFakeLinking(),
     crashReporter: createFakeCrashReporter(),
     locale: {

@@ -2,6 +2,7 @@ import {
   createBufferedEmitter,
   createEmitter,
 } from '../../src/services/createEmitter';
+import { createFakeAppState } from './appState';
 import { createDeviceSetting, createMemoryBackingStore } from './backingStore';
 
 const SCRIPTED_NOTIFICATIONS = {
@@ -34,6 +35,7 @@ export const createScriptedNotification = (scriptName, fields) => ({
 
 export const createFakePushService = (
   backingStore = createMemoryBackingStore(),
+  appState = createFakeAppState(),
 ) => {
   const permission = createDeviceSetting(
     backingStore,
@@ -51,7 +53,10 @@ export const createFakePushService = (
     requestPermission: async () => {
       permissionRequestCount += 1;
       if (permission.get() === 'undetermined') {
+        // The system dialog deactivates the app while it is open.
+        appState.setState('inactive');
         permission.set(permissionResponse);
+        appState.setState('active');
       }
       return permission.get();
     },

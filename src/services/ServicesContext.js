@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-const ServicesContext = createContext(null);
+export const ServicesContext = createContext(null);
 
 /** Provides the device services that the entry point passes to `App`. */
 export const ServicesProvider = ({ services, children }) => (

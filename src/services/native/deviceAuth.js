@@ -18,10 +18,7 @@ const METHODS_BY_BIOMETRY_TYPE = {
 const OUTCOMES_BY_ERROR_CODE = {
   [ERROR_CODE.AUTH_CANCELED]: 'cancelled',
   [ERROR_CODE.AUTH_INVALIDATED]: 'missing',
-  [ERROR_CODE.PASSCODE_NOT_SET]: 'missing',
 };
-
-const getErrorOutcome = error => OUTCOMES_BY_ERROR_CODE[error.code] ?? 'failed';
 
 const createItemOptions = promptTitle => ({
   service: SERVICE,
@@ -39,6 +36,11 @@ const getMethod = async () => {
     'passcode'
   );
 };
+
+/** Android reports a removed screen lock as an internal error. */
+const getErrorOutcome = async error =>
+  OUTCOMES_BY_ERROR_CODE[error.code] ??
+  ((await Keychain.isPasscodeAuthAvailable()) ? 'failed' : 'missing');
 
 /**
  * Shows the system prompt by reading the protected keychain item.

@@ -3,6 +3,7 @@ export default {
   briefingTitle: 'New briefing for week {{isoWeek}}',
   forecastTitle_one: 'New forecast',
   forecastTitle_other: '{{count}} new forecasts',
+  invalidLink: 'We couldn’t open that link. Check that it’s complete.',
   prompt: {
     title: 'Know when it’s published',
     message:
