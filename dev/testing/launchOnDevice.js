@@ -1,0 +1,43 @@
+import { createTestDevice } from './createTestDevice';
+import { closeAllConnections } from './FakeXMLHttpRequest';
+import { flushAsyncWork } from './flushAsyncWork';
+
+/**
+ * Calls `mount(services)`, which returns at least `{store, unmount}`, on a new
+ * test device, and resolves when the start-up requests have been answered.
+ *
+ * `options` are those of `createTestDevice`, plus `beforeLaunch({server,
+ * services})`. `relaunch` takes `services` and `beforeLaunch`.
+ */
+export const launchOnDevice = async (
+  mount,
+  { beforeLaunch, ...options } = {},
+) => {
+  const { server, createServices } = await createTestDevice(options);
+
+  const launch = async launchOptions => {
+    const services = createServices(launchOptions.services);
+    await launchOptions.beforeLaunch?.({ server, services });
+    const mounted = await mount(services);
+
+    return {
+      ...mounted,
+      server,
+      services,
+      setAirplaneMode: isEnabled =>
+        flushAsyncWork(() => {
+          server.setReachable(!isEnabled);
+          services.network.setReachability(!isEnabled);
+        }),
+      setAppState: state =>
+        flushAsyncWork(() => services.appState.setState(state)),
+      relaunch: async (relaunchOptions = {}) => {
+        mounted.unmount();
+        await flushAsyncWork(closeAllConnections);
+        return launch(relaunchOptions);
+      },
+    };
+  };
+
+  return launch({ beforeLaunch });
+};
