@@ -7,8 +7,11 @@ import (
 	"gorm.io/gorm"
 
 	"sheaf/server/internal/account"
+	"sheaf/server/internal/briefing"
 	"sheaf/server/internal/mail"
 	"sheaf/server/internal/market"
+	"sheaf/server/internal/news"
+	"sheaf/server/internal/notification"
 )
 
 // Settings configures the services.
@@ -22,10 +25,13 @@ type Settings struct {
 type Services struct {
 	db *gorm.DB
 
-	Accounts *account.Service
-	APIKeys  *account.APIKeyService
-	Outbox   *mail.Outbox
-	Market   *market.Service
+	Accounts      *account.Service
+	APIKeys       *account.APIKeyService
+	Outbox        *mail.Outbox
+	Market        *market.Service
+	News          *news.Service
+	Briefings     *briefing.Service
+	Notifications *notification.Service
 }
 
 // NewServices constructs all services on db, with now as their clock.
@@ -38,5 +44,8 @@ func NewServices(db *gorm.DB, now func() time.Time, settings Settings) (*Service
 	services := &Services{db: db, Accounts: accounts, Outbox: outbox}
 	services.APIKeys = account.NewAPIKeyService(db, now)
 	services.Market = market.NewService(db, now)
+	services.News = news.NewService(db, now)
+	services.Briefings = briefing.NewService(db, now, services.Market, services.News, settings.MediaDirectory)
+	services.Notifications = notification.NewService(db, now)
 	return services, nil
 }

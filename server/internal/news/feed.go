@@ -22,11 +22,10 @@ type sortKey struct {
 	ID          uuid.UUID
 }
 
-// ListNews returns one page of the items that have an entitled commodity, newest
-// first. An empty filter value means no filter.
+// ListNews returns one page of the items that have an entitled commodity, newest first.
 func (s *Service) ListNews(ctx context.Context, principal account.Principal, params oapi.ListNewsParams) (oapi.NewsList, error) {
 	commodityCodes := principal.CommodityCodes()
-	if params.Commodity != nil && *params.Commodity != "" {
+	if params.Commodity != nil {
 		if err := principal.RequireEntitlement(*params.Commodity); err != nil {
 			return oapi.NewsList{}, err
 		}
@@ -39,7 +38,7 @@ func (s *Service) ListNews(ctx context.Context, principal account.Principal, par
 
 	commodityPage := s.db.Table("news_feed_entries").Select("published_at, news_item_id AS id").
 		Where("commodity_code = requested.code").Order(newestFirstOrder).Limit(PageSize + 1)
-	if params.Assessment != nil && *params.Assessment != "" {
+	if params.Assessment != nil {
 		commodityPage = commodityPage.Where("assessment = ?", *params.Assessment)
 	}
 	if key != nil {

@@ -35,7 +35,6 @@ type broker struct {
 	// mutex guards the fields below and those of every subscription.
 	mutex         sync.Mutex
 	subscriptions map[*subscription]bool
-	isClosed      bool
 	// stopWorkers and dispatchSignal belong to the running goroutines.
 	stopWorkers    context.CancelFunc
 	dispatchSignal chan struct{}
@@ -49,10 +48,6 @@ func (b *broker) subscribe(ctx context.Context, start cursor) <-chan []oapi.Noti
 	added := &subscription{cursor: start, batches: make(chan []oapi.Notification, maxQueuedBatchCount)}
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
-	if b.isClosed {
-		close(added.batches)
-		return added.batches
-	}
 	if len(b.subscriptions) == 0 {
 		b.startWorkersLocked()
 	}
@@ -64,15 +59,6 @@ func (b *broker) subscribe(ctx context.Context, start cursor) <-chan []oapi.Noti
 		b.removeLocked(added)
 	})
 	return added.batches
-}
-
-func (b *broker) close() {
-	b.mutex.Lock()
-	defer b.mutex.Unlock()
-	b.isClosed = true
-	for subscription := range b.subscriptions {
-		b.removeLocked(subscription)
-	}
 }
 
 func (b *broker) startWorkersLocked() {

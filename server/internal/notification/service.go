@@ -27,11 +27,6 @@ func NewService(db *gorm.DB, now func() time.Time) *Service {
 	return &Service{db: db, now: now, broker: newBroker(db)}
 }
 
-// Close ends all current and future subscriptions, for a graceful shutdown.
-func (s *Service) Close() {
-	s.broker.close()
-}
-
 // ListNotifications returns the next batch after afterID, or the most recent
 // notifications if afterID is nil. The items are ordered oldest first.
 func (s *Service) ListNotifications(ctx context.Context, principal account.Principal, afterID *int) (oapi.NotificationList, error) {
