@@ -67,9 +67,9 @@ CREATE TABLE outbox_messages (
     attempt_count integer NOT NULL DEFAULT 0,
     last_error text NOT NULL DEFAULT '',
     next_attempt_at timestamptz NOT NULL,
-    created_at timestamptz NOT NULL
+    created_at timestamptz NOT NULL,
+    UNIQUE (user_id, kind)
 );
-CREATE INDEX outbox_messages_user_id_idx ON outbox_messages (user_id);
 
 -- +goose Down
 DROP TABLE outbox_messages, throttle_events, password_codes, api_keys, sessions, erased_users, users;

@@ -2,7 +2,6 @@ package account
 
 import (
 	"fmt"
-	netmail "net/mail"
 	"slices"
 	"strings"
 	"unicode"
@@ -10,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"sheaf/server/internal/apperror"
+	"sheaf/server/internal/mail"
 	"sheaf/server/internal/oapi"
 )
 
@@ -21,7 +21,7 @@ func validateUserFields(db *gorm.DB, fields oapi.UserPatch) error {
 	}
 
 	var violations apperror.Violations
-	if fields.Email != nil && !isEmailAddress(normalizeEmail(*fields.Email)) {
+	if fields.Email != nil && !mail.IsAddress(normalizeEmail(*fields.Email)) {
 		violations.Add("email", "%q is not an email address", *fields.Email)
 	}
 	if fields.DisplayName != nil && strings.TrimSpace(*fields.DisplayName) == "" {
@@ -33,11 +33,6 @@ func validateUserFields(db *gorm.DB, fields oapi.UserPatch) error {
 	validateEntitlements(&violations, "grant", fields.Grant, commodityCodes)
 	validateEntitlements(&violations, "revoke", fields.Revoke, commodityCodes)
 	return violations.Err()
-}
-
-func isEmailAddress(email string) bool {
-	parsed, err := netmail.ParseAddress(email)
-	return err == nil && parsed.Address == email
 }
 
 func validateSingleLine(violations *apperror.Violations, field string, text *string) {

@@ -56,6 +56,16 @@ func Ping(ctx context.Context, db *gorm.DB) error {
 	return db.WithContext(ctx).Exec("SELECT 1").Error
 }
 
+// LoadIdentity returns a value that is the same for all connections to one
+// database, and differs between databases and between clusters.
+func LoadIdentity(ctx context.Context, db *gorm.DB) (string, error) {
+	var identity string
+	err := db.WithContext(ctx).Raw(`
+		SELECT concat(system_identifier, '-', oid)
+		FROM pg_control_system(), pg_database WHERE datname = current_database()`).Scan(&identity).Error
+	return identity, err
+}
+
 var errDryRun = errors.New("dry run rollback")
 
 // RunTransaction runs write in a transaction. If isDryRun is set, the

@@ -7,6 +7,7 @@ package mail
 
 import (
 	"context"
+	netmail "net/mail"
 
 	"github.com/google/uuid"
 )
@@ -30,4 +31,10 @@ type Composer interface {
 // Sender transmits a message.
 type Sender interface {
 	Send(ctx context.Context, message Message) error
+}
+
+// IsAddress reports whether text is one email address without a display name.
+func IsAddress(text string) bool {
+	parsed, err := netmail.ParseAddress(text)
+	return err == nil && parsed.Address == text
 }

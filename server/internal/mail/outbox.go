@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"sheaf/server/internal/oapi"
 )
@@ -45,10 +46,15 @@ func NewOutbox(db *gorm.DB, now func() time.Time) *Outbox {
 	return &Outbox{db: db, now: now}
 }
 
-// Add schedules a mail as part of the transaction tx.
+// Add schedules a mail as part of the transaction tx. It replaces a pending mail
+// of the same kind, so that an outage does not end in several competing codes.
 func (o *Outbox) Add(tx *gorm.DB, kind Kind, userID uuid.UUID) error {
 	now := o.now()
-	return tx.Create(&outboxMessage{ID: uuid.New(), UserID: userID, Kind: kind, NextAttemptAt: now, CreatedAt: now}).Error
+	return tx.Clauses(clause.OnConflict{
+		Columns: []clause.Column{{Name: "user_id"}, {Name: "kind"}},
+		// With a new id, a delivery in progress cannot delete the entry.
+		DoUpdates: clause.AssignmentColumns([]string{"id", "next_attempt_at"}),
+	}).Create(&outboxMessage{ID: uuid.New(), UserID: userID, Kind: kind, NextAttemptAt: now, CreatedAt: now}).Error
 }
 
 // ListDueIDs returns the entries that are ready for a delivery attempt.
