@@ -1,11 +1,14 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Sends `message` to the screen reader whenever it appears or changes. */
+import { useIsLocked } from './useIsLocked';
+
+/** Sends `message` to the screen reader whenever it becomes visible or changes. */
 export const useAnnouncement = message => {
+  const isLocked = useIsLocked();
   useEffect(() => {
-    if (message) {
+    if (message && !isLocked) {
       AccessibilityInfo.announceForAccessibility(message);
     }
-  }, [message]);
+  }, [isLocked, message]);
 };

@@ -1,6 +1,6 @@
-import { useCallback, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 
-import { ConfirmContext } from '../../hooks/useConfirm';
+import { DialogContext } from '../../hooks/useConfirm';
 import Dialog from './Dialog';
 import Overlay from './Overlay';
 import PortalHost from './PortalHost';
@@ -14,35 +14,42 @@ const DialogHost = ({ children }) => {
   const [isVisible, setIsVisible] = useState(false);
   const resolveRef = useRef(null);
 
-  const requestConfirmation = useCallback(nextOptions => {
-    resolveRef.current?.(false);
-    setOptions(nextOptions);
-    setIsVisible(true);
-    return new Promise(resolve => {
-      resolveRef.current = resolve;
-    });
-  }, []);
-
-  const handleAnswer = isConfirmed => {
-    setIsVisible(false);
-    resolveRef.current(isConfirmed);
-  };
+  const controls = useMemo(
+    () => ({
+      openDialog: nextOptions => {
+        resolveRef.current?.(false);
+        setOptions(nextOptions);
+        setIsVisible(true);
+        return new Promise(resolve => {
+          resolveRef.current = resolve;
+        });
+      },
+      closeDialog: isConfirmed => {
+        setIsVisible(false);
+        resolveRef.current(isConfirmed);
+      },
+    }),
+    [],
+  );
 
   return (
-    <ConfirmContext value={requestConfirmation}>
+    <DialogContext value={controls}>
       <PortalHost>
         {children}
-        <Overlay isVisible={isVisible} onClose={() => handleAnswer(false)}>
+        <Overlay
+          isVisible={isVisible}
+          onClose={() => controls.closeDialog(false)}
+        >
           {progress => (
             <Dialog
               options={options}
               progress={progress}
-              onAnswer={handleAnswer}
+              onAnswer={controls.closeDialog}
             />
           )}
         </Overlay>
       </PortalHost>
-    </ConfirmContext>
+    </DialogContext>
   );
 };
 

@@ -1,1 +1,3 @@
-export const routes = [];
+import MoreScreen from './MoreScreen';
+
+export const routes = [{ name: 'More', component: MoreScreen }];

@@ -54,6 +54,7 @@ export default {
       title: 'Too many requests',
       message: 'Wait a moment, then try again.',
       action: 'Too many attempts. Wait a few minutes, then try again.',
+      actionWithTime: 'Too many attempts. Try again from {{time}}.',
     },
     unexpected: {
       title: 'Something went wrong',

@@ -1,0 +1,51 @@
+import * as z from 'zod';
+
+import {
+  zEmail,
+  zLoginRequest,
+  zPassword,
+  zPasswordResetConfirmation,
+} from '../../api/generated/schemas';
+
+export const MIN_PASSWORD_LENGTH = zPassword.minLength;
+
+// The server counts characters for the minimum and UTF-8 bytes for the maximum.
+const countCharacters = text => Array.from(text).length;
+const countUtf8Bytes = text => new TextEncoder().encode(text).length;
+
+// Each message is a key under `validation` in the auth namespace.
+const email = z
+  .string()
+  .trim()
+  .min(1, 'emailRequired')
+  .max(zEmail.maxLength, 'emailInvalid')
+  .regex(/^[^\s@]+@[^\s@]+$/, 'emailInvalid');
+
+export const signInSchema = z.object({
+  email,
+  password: z
+    .string()
+    .min(1, 'passwordRequired')
+    .max(zLoginRequest.shape.password.maxLength, 'passwordTooLong'),
+});
+
+export const forgotPasswordSchema = z.object({ email });
+
+export const setPasswordSchema = z.object({
+  email,
+  code: z
+    .string()
+    .overwrite(code => code.replace(/\s/g, ''))
+    .regex(/^\d+$/, 'codeRequired')
+    .max(zPasswordResetConfirmation.shape.code.maxLength, 'codeRequired'),
+  password: z
+    .string()
+    .refine(
+      password => countCharacters(password) >= MIN_PASSWORD_LENGTH,
+      'passwordTooShort',
+    )
+    .refine(
+      password => countUtf8Bytes(password) <= zPassword.maxLength,
+      'passwordTooLong',
+    ),
+});
