@@ -5,10 +5,8 @@ import (
 	"encoding/json"
 	"errors"
 	"io"
-	"maps"
 	"net/http"
 	"net/url"
-	"slices"
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -60,15 +58,13 @@ func validatePath(c *gin.Context, parameters openapi3.Parameters) error {
 	return nil
 }
 
-// validateQuery also removes the empty values from the query: they mean absent.
+// validateQuery also removes the empty values that the contract allows: they
+// mean absent. A bare "?dryRun" is therefore an error, not a real write.
 func validateQuery(request *http.Request, parameters openapi3.Parameters) error {
 	query, err := url.ParseQuery(request.URL.RawQuery)
 	if err != nil {
 		return apperror.New(oapi.ErrorCodeInvalidRequest, "the query string cannot be parsed: %v", err)
 	}
-	maps.DeleteFunc(query, func(_ string, values []string) bool { return slices.Equal(values, []string{""}) })
-	request.URL.RawQuery = query.Encode()
-
 	var violations contractViolations
 	input := &openapi3filter.RequestValidationInput{Request: request, QueryParams: query}
 	for _, reference := range parameters {
@@ -77,12 +73,17 @@ func validateQuery(request *http.Request, parameters openapi3.Parameters) error 
 			continue
 		}
 		value := query.Get(parameter.Name)
-		if err := openapi3filter.ValidateParameter(request.Context(), input, parameter); err != nil {
+		if valueCount := len(query[parameter.Name]); valueCount > 1 {
+			violations.addMalformedField(parameter.Name, "must occur once, got %d values", valueCount)
+		} else if value == "" && parameter.AllowEmptyValue {
+			query.Del(parameter.Name)
+		} else if err := openapi3filter.ValidateParameter(request.Context(), input, parameter); err != nil {
 			violations.addParameterError(parameter, value, err)
 		} else {
 			violations.addInvalidText([]string{parameter.Name}, value)
 		}
 	}
+	request.URL.RawQuery = query.Encode()
 	return violations.toError()
 }
 

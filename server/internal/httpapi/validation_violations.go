@@ -70,7 +70,7 @@ func (v *contractViolations) addSchemaError(field string, schemaError *openapi3.
 	switch {
 	case keyword == "required":
 		v.Add(field, "is required")
-	case keyword == "nullable":
+	case schemaError.Value == nil:
 		v.Add(field, "must not be null")
 	case slices.Contains(secretFields, field):
 		v.Add(field, "%s", reason)
@@ -80,16 +80,18 @@ func (v *contractViolations) addSchemaError(field string, schemaError *openapi3.
 }
 
 func (v *contractViolations) addParameterError(parameter *openapi3.Parameter, value string, err error) {
-	if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok {
+	if value == "" && parameter.Required {
+		v.addMalformedField(parameter.Name, "is required")
+	} else if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok {
 		v.addSchemaError(parameter.Name, schemaError)
-		return
+	} else {
+		v.addMalformedField(parameter.Name, "value must be of type %s, got %s", parameter.Schema.Value.Type.Slice()[0], formatValue(value))
 	}
+}
+
+func (v *contractViolations) addMalformedField(field, format string, args ...any) {
 	v.isMalformed = true
-	if value == "" {
-		v.Add(parameter.Name, "is required")
-		return
-	}
-	v.Add(parameter.Name, "value must be of type %s, got %s", parameter.Schema.Value.Type.Slice()[0], formatValue(value))
+	v.Add(field, format, args...)
 }
 
 // addInvalidText reports each string in value that PostgreSQL cannot store.
@@ -126,8 +128,6 @@ func formatFieldPath(segments []string) string {
 // formatValue describes a JSON value in a bounded length.
 func formatValue(value any) string {
 	switch typed := value.(type) {
-	case nil:
-		return "null"
 	case string:
 		if runeCount := utf8.RuneCountInString(typed); runeCount > maxQuotedRuneCount {
 			return fmt.Sprintf("a string of %d characters", runeCount)

@@ -14,12 +14,14 @@ import (
 	"testing"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/peterldowns/pgtestdb"
 	"github.com/peterldowns/pgtestdb/migrators/common"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
 	"sheaf/server/internal/database"
+	"sheaf/server/internal/tcptest"
 	"sheaf/server/migrations"
 )
 
@@ -53,6 +55,41 @@ func CreateMigrated(t testing.TB) string {
 func CreateEmpty(t testing.TB) string {
 	t.Helper()
 	return pgtestdb.Custom(t, loadServerConfig(t), pgtestdb.NoopMigrator{}).URL()
+}
+
+// StartProxy returns a proxy for the database at databaseURL, and the URL that
+// connects through it.
+func StartProxy(t testing.TB, databaseURL string) (*tcptest.Proxy, string) {
+	t.Helper()
+	server, err := pgx.ParseConfig(databaseURL)
+	require.NoError(t, err)
+	network, address := pgconn.NetworkAddress(server.Host, server.Port)
+	proxy := tcptest.StartProxy(t, network, address)
+	proxyURL := url.URL{
+		Scheme: "postgres",
+		User:   url.UserPassword(server.User, server.Password),
+		Host:   proxy.Address,
+		Path:   server.Database,
+	}
+	return proxy, proxyURL.String()
+}
+
+// DumpRows returns every row as JSON text, by the name of its table. Empty
+// tables are absent.
+func DumpRows(t testing.TB, db *gorm.DB) map[string][]string {
+	t.Helper()
+	tableNames, err := db.Migrator().GetTables()
+	require.NoError(t, err)
+	rowsByTable := map[string][]string{}
+	for _, tableName := range tableNames {
+		var rows []string
+		query := "SELECT to_jsonb(dumped_row)::text FROM " + pgx.Identifier{tableName}.Sanitize() + " AS dumped_row ORDER BY 1"
+		require.NoError(t, db.Raw(query).Scan(&rows).Error)
+		if len(rows) > 0 {
+			rowsByTable[tableName] = rows
+		}
+	}
+	return rowsByTable
 }
 
 func loadServerConfig(t testing.TB) pgtestdb.Config {

@@ -3,10 +3,8 @@
 package apitest
 
 import (
-	"bytes"
 	"log/slog"
 	"net/http/httptest"
-	"sync"
 	"testing"
 
 	"github.com/google/uuid"
@@ -17,6 +15,7 @@ import (
 	"sheaf/server/internal/account"
 	"sheaf/server/internal/database/databasetest"
 	"sheaf/server/internal/httpapi"
+	"sheaf/server/internal/logtest"
 	"sheaf/server/internal/oapi"
 )
 
@@ -40,7 +39,7 @@ type Server struct {
 	Anonymous *Client
 
 	t    testing.TB
-	logs *logBuffer
+	logs *logtest.Buffer
 }
 
 // NewServer starts a server on a new database. It stops when the test ends.
@@ -52,12 +51,7 @@ func NewServer(t testing.TB) *Server {
 // NewServerOnDatabase starts a server on a migrated database.
 func NewServerOnDatabase(t testing.TB, db *gorm.DB) *Server {
 	t.Helper()
-	server := &Server{t: t, DB: db, Clock: &Clock{}, MediaDirectory: t.TempDir(), logs: &logBuffer{}}
-	t.Cleanup(func() {
-		if t.Failed() {
-			t.Log(server.ReadLogs())
-		}
-	})
+	server := &Server{t: t, DB: db, Clock: &Clock{}, MediaDirectory: t.TempDir(), logs: logtest.NewBuffer(t)}
 	apiKey, err := account.NewAPIKeyService(db, server.Clock.Now).CreateKey(t.Context(), APIKeyName)
 	require.NoError(t, err)
 	server.startListener(apiKey)
@@ -88,8 +82,20 @@ func (s *Server) startListener(apiKey string) {
 	listener := httptest.NewServer(router)
 	s.t.Cleanup(listener.Close)
 
-	s.URL, s.Services = listener.URL, services
-	s.Provider, s.Anonymous = s.NewClient(apiKey), s.NewClient("")
+	s.Services = services
+	s.createClients(listener.URL, apiKey)
+}
+
+// ConnectToProcess returns the clients of a server in another process. Only URL,
+// Provider and Anonymous are set.
+func ConnectToProcess(t testing.TB, serverURL, apiKey string) *Server {
+	server := &Server{t: t}
+	server.createClients(serverURL, apiKey)
+	return server
+}
+
+func (s *Server) createClients(serverURL, apiKey string) {
+	s.URL, s.Provider, s.Anonymous = serverURL, s.NewClient(apiKey), s.NewClient("")
 }
 
 // CreateUser creates a user with a unique email and the password Password.
@@ -133,18 +139,5 @@ func (s *Server) SetEntitlements(user oapi.User, entitlements ...string) {
 
 // ReadLogs returns the JSON log records written so far.
 func (s *Server) ReadLogs() string {
-	s.logs.mutex.Lock()
-	defer s.logs.mutex.Unlock()
-	return s.logs.buffer.String()
-}
-
-type logBuffer struct {
-	mutex  sync.Mutex
-	buffer bytes.Buffer
-}
-
-func (b *logBuffer) Write(record []byte) (int, error) {
-	b.mutex.Lock()
-	defer b.mutex.Unlock()
-	return b.buffer.Write(record)
+	return s.logs.String()
 }
