@@ -1,0 +1,139 @@
+package interpret
+
+import (
+	"cmp"
+	"maps"
+	"math"
+	"math/rand/v2"
+	"slices"
+
+	"sheaf/server/internal/oapi"
+)
+
+var (
+	epochCount          = 8
+	initialLearningRate = 2.0
+	// dropoutRate is the share of features hidden in each training step, so
+	// that no intent depends on a single word.
+	dropoutRate = 0.3
+)
+
+// intentFollowUp is the class of fragments such as "and corn?", which keep the
+// previous question's intent.
+const intentFollowUp oapi.Intent = "follow_up"
+
+// classes has one entry per file in data/examples.
+var classes = [...]oapi.Intent{
+	oapi.IntentUnsupported, oapi.IntentForecast, oapi.IntentLastPrice, oapi.IntentHistory, oapi.IntentDrivers,
+	oapi.IntentComparison, oapi.IntentRanking, oapi.IntentProbability, oapi.IntentRevision, oapi.IntentAccuracy,
+	oapi.IntentReaction, oapi.IntentSeasonal, oapi.IntentNews, oapi.IntentBriefing, oapi.IntentKeyDates,
+	oapi.IntentAdvice, oapi.IntentHelp, intentFollowUp,
+}
+
+type classScores [len(classes)]float64
+
+// classifier is a multinomial logistic regression. It is immutable once trained.
+type classifier struct {
+	weightsByFeature map[string]*classScores
+}
+
+type activeFeature struct {
+	weights *classScores
+	value   float64
+}
+
+type labeledFeatures struct {
+	intent   oapi.Intent
+	features featureVector
+}
+
+type prediction struct {
+	intent      oapi.Intent
+	probability float64
+}
+
+// trainClassifier runs stochastic gradient descent with a fixed seed, so every
+// process obtains the same weights.
+func trainClassifier(trainingSet []labeledFeatures) *classifier {
+	c := &classifier{weightsByFeature: map[string]*classScores{}}
+	inputs := make([][]activeFeature, len(trainingSet))
+	for index, sample := range trainingSet {
+		for name := range sample.features {
+			if c.weightsByFeature[name] == nil {
+				c.weightsByFeature[name] = &classScores{}
+			}
+		}
+		inputs[index] = c.encodeFeatures(sample.features)
+	}
+
+	random := rand.New(rand.NewPCG(1, 1))
+	var retained []activeFeature
+	for epoch := range epochCount {
+		learningRate := initialLearningRate * (1 - float64(epoch)/float64(epochCount))
+		for _, index := range random.Perm(len(inputs)) {
+			retained = retained[:0]
+			for _, feature := range inputs[index] {
+				if random.Float64() >= dropoutRate {
+					retained = append(retained, feature)
+				}
+			}
+			updateWeights(retained, trainingSet[index].intent, learningRate)
+		}
+	}
+	return c
+}
+
+func updateWeights(features []activeFeature, expected oapi.Intent, learningRate float64) {
+	gradient := computeProbabilities(features)
+	gradient[slices.Index(classes[:], expected)]--
+	for _, feature := range features {
+		*feature.weights = addScaled(*feature.weights, gradient, -learningRate*feature.value)
+	}
+}
+
+// predict returns all classes in descending order of probability.
+func (c *classifier) predict(features featureVector) []prediction {
+	predictions := make([]prediction, len(classes))
+	for index, probability := range computeProbabilities(c.encodeFeatures(features)) {
+		predictions[index] = prediction{classes[index], probability}
+	}
+	slices.SortStableFunc(predictions, func(a, b prediction) int { return cmp.Compare(b.probability, a.probability) })
+	return predictions
+}
+
+// encodeFeatures scales features to unit length. Untrained features count
+// toward the length, so unfamiliar wording lowers the confidence.
+func (c *classifier) encodeFeatures(features featureVector) []activeFeature {
+	names := slices.Sorted(maps.Keys(features))
+	squareSum := 0.0
+	for _, name := range names {
+		squareSum += features[name] * features[name]
+	}
+	encoded := make([]activeFeature, 0, len(names))
+	for _, name := range names {
+		if weights := c.weightsByFeature[name]; weights != nil {
+			encoded = append(encoded, activeFeature{weights, features[name] / math.Sqrt(squareSum)})
+		}
+	}
+	return encoded
+}
+
+func computeProbabilities(features []activeFeature) classScores {
+	var scores classScores
+	for _, feature := range features {
+		scores = addScaled(scores, *feature.weights, feature.value)
+	}
+	sum := 0.0
+	for index, score := range scores {
+		scores[index] = math.Exp(score)
+		sum += scores[index]
+	}
+	return addScaled(classScores{}, scores, 1/sum)
+}
+
+func addScaled(sum, addend classScores, factor float64) classScores {
+	for index := range sum {
+		sum[index] += addend[index] * factor
+	}
+	return sum
+}

@@ -1,0 +1,23 @@
+# Phrases by help topic. The answer package has one text per key.
+greeting: hello, hi, hey, good morning, good afternoon, good evening, morning, hallo
+thanks: thanks, thank, cheers, bye, goodbye, great, perfect, got it, understood, appreciated, helpful, merci, danke
+abilities: can you do, can i ask, you help, capabilities, you able, you answer
+quantiles: p10, p90, p25, p75, p 10, p 90, p ten, p ninety, percentile, quantile, 80 % range
+median: p50, p 50, p fifty, median, central path
+fan_chart: fan, band, shaded, shading, cone, confidence interval, range
+assessment: bullish, bearish, neutral, assessment
+driver: driver, contribution
+elasticity: elasticity, half life
+error: mape, naive, coverage, track record, average error, backtest
+horizon: horizon
+path_change: path change, 4 week change
+revision: revision
+reaction: reaction lab, shock, baseline
+seasonal: seasonal, seasonality, detrended, index
+spread: spread
+hedge: hedge, forward contract, futures
+volatility: volatility
+spot: spot, last price
+probability: probability
+data_source: come from, data source, your sources, how often, who makes, get your data
+markets: which commodities, what commodities, which markets, what markets, which products, you cover, my access

@@ -1,0 +1,106 @@
+# Replacements by the exact phrases that they replace, applied before any other analysis.
+what is: whats, wats, wots, what s
+what: wat, wht, wot, wut
+where is: wheres
+how is: hows
+how: hw
+why: y is, wy, how come, for what reason, for which reason
+when is: whens
+i am: im
+i have: ive
+do not: dont
+does not: doesnt
+did not: didnt
+have not: havent
+can not: cant, cannot
+you: u
+your: ur
+are: r
+the: teh, hte
+and: adn
+for: fro, fr
+about: abt, re, regarding, concerning
+going to: gonna
+want to: wanna
+give me: gimme
+please: pls, plz, plse
+thanks: thx, tks, thnx, ty, tnx
+versus: vs, v
+with: w/
+forecast: fc, fcst, fcast, f/c, four cast, for cast, fore cast, 4cast
+outlook: out look
+price: px, prize, prise
+prices: prizes
+change: chg, chng
+average: avg
+previous: prev
+history: hist
+probability: prob, proba
+forward: fwd
+next: nxt
+high low: hi/lo, hi lo, hilo
+'%': percent, per cent, pct, pc, procent, prozent, percents, percentage points
+week: wk
+weeks: wks, weaks
+month: mo, mth, mnth
+months: mos, mths, mnths
+quarter: qtr
+year: yr
+years: yrs
+2 weeks: fortnight, a fortnight, a couple of weeks, couple of weeks, couple weeks
+2 months: a couple of months, couple of months, couple months, 60 days
+2 years: a couple of years, couple of years
+3 months: 90 days, ninety days, quarter of a year, a quarter of a year, quarter year, trimester
+6 months: half a year, half year, a half year, halfyear, half of year, half of a year, one half year, semester, half an year
+10 years: decade, a decade, one decade
+15 years: a decade and a half, decade and a half
+18 months: a year and a half
+1 month ahead: month ahead, a month ahead, one month ahead, 1 month ahead
+1 quarter ahead: quarter ahead, a quarter ahead, one quarter ahead, 1 quarter ahead
+1 day ago: yesterday, yday
+1 year ago: this time last year, same time last year, same week last year, same period last year, same month last year
+change last 1 year: yoy, y/y, year on year, year over year
+change last 1 month: m/m, month on month, month over month
+change last 1 week: w/w, week on week, week over week
+since 1 january: ytd, year to date, so far this year, this year so far
+start of this year: start of the year, beginning of the year, start of year, beginning of year, begin of the year, begin of year
+end of this year: year end, yearend, end of the year, end of year, eoy, rest of the year
+end of this month: month end, end of the month, end of month, eom
+end of this quarter: quarter end, end of the quarter, end of quarter
+25 december: christmas, xmas
+april: apr, easter
+january: jan
+february: feb
+march: mar
+june: jun
+july: jul
+august: aug
+september: sep, sept
+october: oct
+november: nov
+december: dec
+in autumn: in the fall, in fall
+q1: first quarter, 1st quarter
+q2: second quarter, 2nd quarter
+q3: third quarter, 3rd quarter
+q4: fourth quarter, 4th quarter
+h1: first half of the year, first half year, first half
+h2: second half of the year, second half year, second half
+one hundred: a hundred
+one thousand: a thousand
+a third: one third
+a fifth: one fifth
+a tenth: one tenth
+by: by about, by around, by roughly, by approximately, by another, by say, by some
+falls 50 %: halves, halve, halved, halving, cut in half
+rises 100 %: doubles, doubled, doubling, to double
+rises 200 %: triples, tripled
+per quintal: per 100 kg, / 100 kg, per 100 kilos, per 100 kilo, per 100 kilograms, per hundred kilos, per hundred kilo, per hundred kg, per hundred kilograms, a hundred kilos, for 100 kg, 100 kg, 100 kilos
+asf fever: swine fever, african swine fever, swine flu
+dessert: ice cream
+stockpile: stock up, stocking up, build stock, build stocks, build inventory, build up stock, build up stocks
+main: top 3, top 5, top three, top five, top 2, top two, top 10, top ten
+factory: dairy plant, dairy company, cheese factory, cheese plant, meat plant, meat processor, meat factory, cereal factory, cereal plant, dairy farm, pig farm, dairy farmer, pig farmer, poultry farm, dairy cooperative, meat company, meat processing
+product: breakfast cereal, breakfast cereals, cereal bars, cereal bar, pig feed, cattle feed, dairy feed, poultry feed, milk chocolate, ready meals, dairy cows, dairy herd, dairy ration, pig ration, pig rations, dairy rations
+soymeal and rapemeal: soybean and rapeseed meal, soy and rape meal, soya and rape meal, soy and rapeseed meal, soya and rapeseed meal
+rapemeal and soymeal: rapeseed and soybean meal, rape and soy meal, rape and soya meal, rapeseed and soya meal

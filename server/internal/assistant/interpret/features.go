@@ -1,0 +1,86 @@
+package interpret
+
+import (
+	"slices"
+	"strconv"
+)
+
+// Relative feature values. Concepts have the highest, because they carry over
+// to synonyms that no example contains.
+var (
+	wordScale        = 1.0
+	bigramScale      = 0.7
+	conceptScale     = 1.6
+	conceptPairScale = 0.6
+	structureScale   = 1.2
+)
+
+// featureVector maps feature names to values.
+type featureVector map[string]float64
+
+func (f featureVector) add(name string, value float64) { f[name] = max(f[name], value) }
+
+func extractFeatures(parsed parsedText) featureVector {
+	features := featureVector{}
+	conceptWeights := featureVector{}
+	for _, segment := range parsed.segments {
+		previous := token{stem: "^"}
+		for _, token := range segment.tokens {
+			if token.endsClause() || token.is("the", "a", "an") {
+				continue
+			}
+			features.add(token.stem, segment.weight*wordScale)
+			features.add(previous.stem+" "+token.stem, segment.weight*bigramScale)
+			features.add(getWordClass(previous)+" "+getWordClass(token), segment.weight*bigramScale)
+			for _, concept := range token.concepts {
+				conceptWeights.add(concept, segment.weight)
+			}
+			previous = token
+		}
+		features.add(previous.stem+" $", segment.weight*bigramScale)
+	}
+	for _, property := range describeStructure(parsed) {
+		conceptWeights.add(property, structureScale/conceptScale)
+	}
+	for concept, weight := range conceptWeights {
+		features.add("#"+concept, weight*conceptScale)
+		for other, otherWeight := range conceptWeights {
+			if concept < other {
+				features.add("#"+concept+"&"+other, min(weight, otherWeight)*conceptPairScale)
+			}
+		}
+	}
+	return features
+}
+
+func getWordClass(t token) string {
+	if len(t.concepts) == 0 {
+		return t.stem
+	}
+	return "#" + t.concepts[0]
+}
+
+// describeStructure returns properties of the whole question that no single
+// token shows.
+func describeStructure(parsed parsedText) []string {
+	var subjects []string
+	for _, commodity := range listEntities[commodityEntity](parsed.findSegment(commodityPlaceholder, groupPlaceholder)) {
+		subjects = appendDistinct(subjects, commodity.key)
+	}
+	properties := []string{"subject_count_" + strconv.Itoa(min(len(subjects), 2))}
+	if parsed.findSegment(percentPlaceholder).hasConcept(driverPlaceholder) {
+		properties = append(properties, "shock")
+	}
+	if parsed.hasConcept(pricePlaceholder, numberPlaceholder) && parsed.getRequest().hasConcept("above", "below", "reach", "chance") {
+		properties = append(properties, "threshold")
+	}
+	isFragment := !slices.ContainsFunc(parsed.segments, func(s segment) bool {
+		return slices.ContainsFunc(s.tokens, func(t token) bool {
+			return t.entity == nil && !t.endsClause() && !t.hasConcept("continuation") && !t.is("the", "a", "for", "in", "on", "over", "at", "of", "next")
+		})
+	})
+	if isFragment {
+		properties = append(properties, "fragment")
+	}
+	return properties
+}

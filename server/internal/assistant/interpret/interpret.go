@@ -1,0 +1,90 @@
+// Package interpret converts an English question into a Query.
+//
+// It tokenizes the question, corrects typos, replaces commodities, drivers,
+// prices and dates with placeholders, classifies the intent, and fills the
+// query from those entities and from the previous query. The vocabulary and
+// the classifier's example phrases are the files in data/.
+package interpret
+
+import (
+	"sync"
+
+	"sheaf/server/internal/calendar"
+	"sheaf/server/internal/oapi"
+)
+
+// minConfidence is the probability below which the best intent is not accepted.
+const minConfidence = 0.3
+
+// Market is a published commodity. LastPrice and DriverNames come from its
+// latest forecast and may be empty.
+type Market struct {
+	oapi.Commodity
+	LastPrice   float64
+	DriverNames []string
+}
+
+// Input is a question with everything that its meaning depends on.
+type Input struct {
+	Question string
+	Today    calendar.Date
+	Markets  []Market
+	// Previous is the Result.Context of the conversation's previous question.
+	Previous Query
+}
+
+// Result is an interpreted question.
+type Result struct {
+	Query Query
+	// Context is the Input.Previous of the conversation's next question.
+	Context Query
+	// HelpTopic is a key of data/vocabulary/help_topics.yaml, for the intent help.
+	HelpTopic string
+	// UncoveredName is a named commodity that the provider does not publish.
+	UncoveredName string
+	// Candidates are the most probable intents of a question that was not understood.
+	Candidates []oapi.Intent
+	// Keywords narrow a question about news or key dates.
+	Keywords Keywords
+}
+
+type model struct {
+	vocabulary *vocabulary
+	classifier *classifier
+}
+
+var loadModel = sync.OnceValue(func() model {
+	examples := loadExamples()
+	vocabulary := loadVocabulary(examples)
+	return model{vocabulary, trainClassifier(buildTrainingSet(vocabulary, examples))}
+})
+
+// TrainModel trains the classifier, once per process. Without a call, the
+// first ParseQuestion does so.
+func TrainModel() { loadModel() }
+
+// ParseQuestion interprets input.Question. It is safe for concurrent use.
+func ParseQuestion(input Input) Result {
+	model := loadModel()
+	parsed := model.vocabulary.parseText(input.Question, model.vocabulary.indexMarkets(input.Markets))
+	predictions := model.classifier.predict(extractFeatures(parsed))
+	query := buildQuery(parsed, predictions[0].intent, input)
+	unsupported := Query{Intent: oapi.IntentUnsupported}
+	uncoveredName := parsed.findUncoveredName()
+
+	switch {
+	case query.Intent == oapi.IntentHelp && predictions[0].probability >= minConfidence:
+		return Result{Query: query, Context: input.Previous, HelpTopic: parsed.helpTopic}
+	case query.Intent == oapi.IntentUnsupported:
+		return Result{Query: unsupported, Context: input.Previous}
+	case isAboutOtherSubject(parsed, query, predictions[0].intent):
+		query.CommodityCodes, query.IsGroup, query.Threshold = nil, false, Threshold{}
+		return Result{Query: unsupported, Context: query, UncoveredName: uncoveredName}
+	case predictions[0].probability < minConfidence:
+		subject := Query{CommodityCodes: query.CommodityCodes, IsGroup: query.IsGroup}
+		candidates := []oapi.Intent{query.Intent, predictions[1].intent, predictions[2].intent}
+		return Result{Query: unsupported, Context: subject, Candidates: candidates}
+	default:
+		return Result{Query: query, Context: query, UncoveredName: uncoveredName, Keywords: parsed.findKeywords()}
+	}
+}

@@ -1,0 +1,138 @@
+package interpret
+
+import (
+	"slices"
+	"strings"
+)
+
+const (
+	commodityPlaceholder = "@commodity"
+	groupPlaceholder     = "@group"
+	driverPlaceholder    = "@driver"
+)
+
+type nameKind int
+
+const (
+	nameCommodity nameKind = iota
+	nameGroup
+	nameDriver
+	nameUncovered
+)
+
+// name is the meaning of a phrase. Depending on kind, key is a commodity code,
+// a group's categories or codes, or a driver topic.
+type name struct {
+	kind nameKind
+	key  string
+}
+
+// commodityEntity is a commodity or a group. An uncovered commodity has no codes.
+type commodityEntity struct {
+	text string
+	// key is equal for all synonyms.
+	key     string
+	codes   []string
+	isGroup bool
+}
+
+// driverEntity holds the stems and the driver topics of a phrase.
+type driverEntity struct {
+	text  string
+	terms []string
+}
+
+// marketIndex adds the names that the provider publishes to the vocabulary.
+type marketIndex struct {
+	vocabulary *vocabulary
+	markets    []Market
+	names      trie[name]
+	// newWords are the words of published names that the vocabulary lacks.
+	newWords []string
+}
+
+func (v *vocabulary) indexMarkets(markets []Market) *marketIndex {
+	index := &marketIndex{vocabulary: v, markets: markets}
+	for _, market := range markets {
+		words := splitWords(market.Name)
+		index.addName(words, name{nameCommodity, market.Code})
+		index.addName(splitWords(market.Code), name{nameCommodity, market.Code})
+		// Once "Feed barley" is published, "barley" is no longer uncovered.
+		lastWord := words[max(0, len(words)-1):]
+		if names, end := v.names.matchStems(v.newTokens(lastWord), 0); end > 0 && names[0].kind == nameUncovered {
+			index.addName(lastWord, name{nameCommodity, market.Code})
+		}
+	}
+	for _, driverName := range listDriverNames(markets, nil) {
+		index.addName(splitWords(driverName), name{kind: nameDriver})
+	}
+	return index
+}
+
+func (m *marketIndex) addName(words []string, meaning name) {
+	var stems []string
+	for _, token := range m.vocabulary.applyRewrites(m.vocabulary.newTokens(words)) {
+		stems = append(stems, token.stem)
+		if token.isUnknown {
+			m.newWords = append(m.newWords, token.text)
+		}
+	}
+	m.names.insert(stems, meaning)
+}
+
+// matchName matches the longest name; of two equally long ones, the published one.
+func (m *marketIndex) matchName(tokens tokenList, start int) (token, int) {
+	names, end := m.names.matchStems(tokens, start)
+	if knownNames, knownEnd := m.vocabulary.names.matchStems(tokens, start); knownEnd > end {
+		names, end = knownNames, knownEnd
+	}
+	if end == 0 {
+		return token{}, 0
+	}
+	text := tokens[start:end].joinText()
+	switch names[0].kind {
+	case nameDriver:
+		return newPlaceholder(driverPlaceholder, driverEntity{text, m.vocabulary.listDriverTerms(tokens[start:end])}), end
+	case nameGroup:
+		return newPlaceholder(groupPlaceholder, commodityEntity{text, names[0].key, m.listCodes(names[0].key), true}), end
+	case nameCommodity:
+		return newPlaceholder(commodityPlaceholder, commodityEntity{text, names[0].key, m.listCodes(names[0].key), false}), end
+	default:
+		return newPlaceholder(commodityPlaceholder, commodityEntity{text: text, key: text}), end
+	}
+}
+
+// listCodes returns the published commodities whose code or category is one of
+// the space-separated members.
+func (m *marketIndex) listCodes(members string) []string {
+	var codes []string
+	for member := range strings.FieldsSeq(members) {
+		for _, market := range m.markets {
+			if market.Code == member || string(market.Category) == member {
+				codes = append(codes, market.Code)
+			}
+		}
+	}
+	return codes
+}
+
+// listDriverNames returns the distinct drivers of the commodities in codes, or
+// of all markets if codes is empty.
+func listDriverNames(markets []Market, codes []string) []string {
+	var driverNames []string
+	for _, market := range markets {
+		if len(codes) == 0 || slices.Contains(codes, market.Code) {
+			driverNames = appendDistinct(driverNames, market.DriverNames...)
+		}
+	}
+	return driverNames
+}
+
+func appendDistinct(list []string, values ...string) []string {
+	for _, value := range values {
+		if !slices.Contains(list, value) {
+			list = append(list, value)
+		}
+	}
+	return list
+}

@@ -1,0 +1,113 @@
+package interpret
+
+import (
+	"slices"
+	"strings"
+)
+
+// parsedText is a question after entity extraction.
+type parsedText struct {
+	// segments are in descending order of weight; the first is the request itself.
+	segments  []segment
+	helpTopic string
+}
+
+func (v *vocabulary) parseText(text string, markets *marketIndex) parsedText {
+	var words []string
+	for _, word := range splitWords(text) {
+		words = append(words, v.speller.correctWord(word, markets.newWords)...)
+	}
+	return v.parseWords(words, markets)
+}
+
+func (v *vocabulary) parseWords(words []string, markets *marketIndex) parsedText {
+	tokens := v.applyRewrites(v.newTokens(words))
+	helpTopic := v.findHelpTopic(tokens)
+	v.tagConcepts(tokens)
+	for _, match := range []matcher{
+		matchNumber, matchPercent, matchDuration, v.matchPrice, matchDate, matchDatePart, markets.matchName,
+	} {
+		tokens = tokens.replaceMatches(match)
+	}
+	tokens = removeNegatedClauses(tokens.replaceMatches(matchSelfCorrection))
+	return parsedText{segments: splitSegments(tokens), helpTopic: helpTopic}
+}
+
+func (v *vocabulary) newTokens(words []string) tokenList {
+	tokens := make(tokenList, len(words))
+	for index, word := range words {
+		tokens[index] = v.newToken(word)
+	}
+	return tokens
+}
+
+func (v *vocabulary) applyRewrites(tokens tokenList) tokenList {
+	rewritten := make(tokenList, 0, len(tokens))
+	for start := 0; start < len(tokens); {
+		if replacements, end := v.rewrites.matchTexts(tokens, start); end > 0 {
+			rewritten, start = append(rewritten, v.newTokens(replacements[0])...), end
+		} else {
+			rewritten, start = append(rewritten, tokens[start]), start+1
+		}
+	}
+	return rewritten
+}
+
+// tagConcepts assigns the concepts of each longest phrase to all its tokens.
+func (v *vocabulary) tagConcepts(tokens tokenList) {
+	for start := 0; start < len(tokens); {
+		concepts, end := v.concepts.matchStems(tokens, start)
+		for index := start; index < end; index++ {
+			tokens[index].concepts, tokens[index].isUnknown = concepts, false
+		}
+		if tokens[start].hasConcept("up", "down", "change") && strings.HasSuffix(tokens[start].text, "ed") {
+			tokens[start].concepts = append(slices.Clone(concepts), "past")
+		}
+		start = max(end, start+1)
+	}
+}
+
+// findHelpTopic returns the first glossary term in tokens, or else a greeting
+// or thanks.
+func (v *vocabulary) findHelpTopic(tokens tokenList) (topic string) {
+	for start := range tokens {
+		if topics, end := v.helpTopics.matchStems(tokens, start); end > 0 {
+			if topic = topics[0]; topic != "greeting" && topic != "thanks" {
+				break
+			}
+		}
+	}
+	return topic
+}
+
+// findSegment returns the tokens of the highest-weighted segment that has one of
+// concepts, or nil.
+func (p parsedText) findSegment(concepts ...string) tokenList {
+	for _, segment := range p.segments {
+		if segment.tokens.hasConcept(concepts...) {
+			return segment.tokens
+		}
+	}
+	return nil
+}
+
+func (p parsedText) hasConcept(concepts ...string) bool { return p.findSegment(concepts...) != nil }
+
+// getRequest returns the tokens of the highest-weighted segment.
+func (p parsedText) getRequest() tokenList {
+	if len(p.segments) == 0 {
+		return nil
+	}
+	return p.segments[0].tokens
+}
+
+// listEntities returns the entities of type E in tokens, in order.
+func listEntities[E any](tokens tokenList) []E {
+	var entities []E
+	for _, token := range tokens {
+		if entity, ok := token.entity.(E); ok {
+			entities = append(entities, entity)
+		}
+	}
+	return entities
+}

@@ -1,0 +1,144 @@
+package interpret
+
+import (
+	"cmp"
+	"slices"
+
+	"sheaf/server/internal/oapi"
+)
+
+// NeedsCommodity reports whether intent cannot be answered for "my markets".
+func NeedsCommodity(intent oapi.Intent) bool {
+	return slices.Contains([]oapi.Intent{
+		oapi.IntentForecast, oapi.IntentHistory, oapi.IntentDrivers, oapi.IntentComparison,
+		oapi.IntentProbability, oapi.IntentReaction, oapi.IntentSeasonal, oapi.IntentAdvice,
+	}, intent)
+}
+
+func usesHorizon(intent oapi.Intent) bool {
+	return !slices.Contains([]oapi.Intent{
+		oapi.IntentLastPrice, oapi.IntentHistory, oapi.IntentSeasonal, oapi.IntentNews, oapi.IntentBriefing,
+	}, intent)
+}
+
+// buildQuery fills a query of the predicted class from the entities in parsed.
+// What a follow-up leaves out comes from input.Previous.
+func buildQuery(parsed parsedText, class oapi.Intent, input Input) Query {
+	query := Query{Intent: class}
+	if class == intentFollowUp {
+		query.Intent = resolveFollowUpIntent(parsed, input.Previous)
+	}
+	if query.Intent == oapi.IntentHelp || query.Intent == oapi.IntentUnsupported {
+		return query
+	}
+	var inherited Query
+	isContinued := query.resolveCommodities(parsed, class, input.Previous)
+	if isContinued || class == intentFollowUp || parsed.getRequest().at(0).hasConcept("continuation") {
+		inherited = input.Previous
+	}
+	query.Intent = adjustToCommodityCount(query, parsed)
+	query.resolveTime(parsed, class, inherited, input.Today)
+
+	switch query.Intent {
+	case oapi.IntentProbability:
+		query.resolveThreshold(parsed, inherited, input.Markets)
+	case oapi.IntentReaction:
+		query.resolveShock(parsed, inherited, listDriverNames(input.Markets, query.CommodityCodes))
+	case oapi.IntentDrivers:
+		query.Driver = findDriver(parsed.getRequest(), listDriverNames(input.Markets, query.CommodityCodes))
+	case oapi.IntentSeasonal:
+		query.Years = cmp.Or(findYears(parsed), inherited.Years)
+	case oapi.IntentRanking, oapi.IntentHistory:
+		query.Criterion = findCriterion(parsed.getRequest(), query.Intent)
+		if class == intentFollowUp && query.Intent == inherited.Intent {
+			query.Criterion = cmp.Or(query.Criterion, inherited.Criterion)
+		}
+	case oapi.IntentNews:
+		query.Assessment = findAssessment(parsed.getRequest())
+	}
+	return query
+}
+
+// resolveFollowUpIntent keeps the previous intent unless the fragment has an
+// entity that this intent cannot use.
+func resolveFollowUpIntent(parsed parsedText, previous Query) oapi.Intent {
+	hasTime := parsed.hasConcept(durationPlaceholder, datePlaceholder)
+	isPast := parsed.hasConcept(pastDurationPlaceholder) || hasTime && parsed.hasConcept("past", "since")
+	isPrevious := func(intents ...oapi.Intent) bool { return slices.Contains(intents, previous.Intent) }
+	switch {
+	case parsed.hasConcept(pricePlaceholder) && !isPrevious(oapi.IntentAdvice, oapi.IntentReaction):
+		return oapi.IntentProbability
+	case parsed.hasConcept(percentPlaceholder) && parsed.hasConcept(driverPlaceholder):
+		return oapi.IntentReaction
+	case parsed.hasConcept(driverPlaceholder) && !isPrevious(oapi.IntentReaction, oapi.IntentNews, ""):
+		return oapi.IntentDrivers
+	case parsed.hasConcept(yearsPlaceholder) && isPrevious(oapi.IntentSeasonal):
+		return oapi.IntentSeasonal
+	case isPast && isPrevious(oapi.IntentForecast, oapi.IntentLastPrice, oapi.IntentDrivers, ""):
+		return oapi.IntentHistory
+	case hasTime && !isPast && isPrevious(oapi.IntentLastPrice, oapi.IntentDrivers, ""),
+		hasTime && parsed.hasConcept("future") && !usesHorizon(previous.Intent):
+		return oapi.IntentForecast
+	case previous.Intent != "":
+		return previous.Intent
+	case parsed.hasConcept(commodityPlaceholder, groupPlaceholder, "display"):
+		return oapi.IntentForecast
+	default:
+		return oapi.IntentUnsupported
+	}
+}
+
+// adjustToCommodityCount chooses among forecast (one commodity), comparison
+// (several) and ranking (all).
+func adjustToCommodityCount(query Query, parsed parsedText) oapi.Intent {
+	count := len(query.CommodityCodes)
+	isForAllMarkets := count == 0 && parsed.hasConcept("all_markets")
+	switch {
+	case query.Intent == oapi.IntentForecast && count > 1:
+		return oapi.IntentComparison
+	case (query.Intent == oapi.IntentForecast || query.Intent == oapi.IntentComparison) && isForAllMarkets:
+		return oapi.IntentRanking
+	case query.Intent == oapi.IntentRanking && count == 1 && !query.IsGroup:
+		return oapi.IntentForecast
+	default:
+		return query.Intent
+	}
+}
+
+// findCriterion returns the criterion of the first matching rule for intent.
+func findCriterion(request tokenList, intent oapi.Intent) Criterion {
+	isInverted := request.hasConcept("least")
+	hasUp, hasDown := request.hasConcept("up", "bullish"), request.hasConcept("down", "bearish")
+	switch {
+	case intent == oapi.IntentHistory && request.hasConcept("extreme"):
+		return CriterionExtremes
+	case intent == oapi.IntentHistory && request.hasConcept("average"):
+		return CriterionAverage
+	case intent == oapi.IntentHistory:
+		return ""
+	case request.hasConcept("stable") && !isInverted, request.hasConcept("uncertain") && isInverted:
+		return CriterionStability
+	case request.hasConcept("uncertain", "stable") && hasUp == hasDown:
+		return CriterionUncertainty
+	case hasUp != hasDown && hasUp != isInverted:
+		return CriterionRise
+	case hasUp != hasDown:
+		return CriterionFall
+	case request.hasConcept("change") && request.hasConcept("superlative"):
+		return CriterionMovement
+	default:
+		return ""
+	}
+}
+
+// findAssessment returns the assessment that request names, if it names only one.
+func findAssessment(request tokenList) oapi.Assessment {
+	named := slices.DeleteFunc(
+		[]oapi.Assessment{oapi.AssessmentBullish, oapi.AssessmentBearish, oapi.AssessmentNeutral},
+		func(assessment oapi.Assessment) bool { return !request.hasConcept(string(assessment)) },
+	)
+	if len(named) != 1 {
+		return ""
+	}
+	return named[0]
+}

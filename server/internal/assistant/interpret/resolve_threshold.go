@@ -1,0 +1,87 @@
+package interpret
+
+import (
+	"math"
+	"slices"
+
+	"sheaf/server/internal/oapi"
+)
+
+// resolveThreshold sets the price level of a probability question and its direction.
+func (q *Query) resolveThreshold(parsed parsedText, inherited Query, markets []Market) {
+	request := parsed.getRequest()
+	isBelow, hasDirection := findThresholdDirection(parsed)
+	percents := listEntities[percentEntity](request)
+	price, hasPrice := findPrice(parsed)
+	// A price level of one commodity means nothing for another.
+	canInherit := len(inherited.CommodityCodes) == 0 || inherited.Threshold.Price == 0 ||
+		slices.Equal(inherited.CommodityCodes, q.CommodityCodes) || request.hasConcept("same")
+
+	switch {
+	case hasPrice:
+		q.Threshold = Threshold{Price: selectReading(price, q.CommodityCodes, markets), Unit: price.unit, Currency: price.currency}
+	case len(percents) > 0:
+		isBelow, hasDirection = percents[0].sign < 0 || request.hasConcept("down") || isBelow && !request.hasConcept("up"), true
+		q.Threshold.ChangePct = new(percents[0].value)
+		if isBelow {
+			q.Threshold.ChangePct = new(-percents[0].value)
+		}
+	case request.hasConcept("budget") && inherited.Threshold.Price == 0:
+		q.Threshold.IsBudget = true
+	case request.hasConcept("up", "down") && !request.hasConcept("above", "below"), hasDirection && request.hasConcept("now"):
+		q.Threshold.ChangePct = new(0.0)
+	case canInherit:
+		q.Threshold = inherited.Threshold
+	}
+	q.Threshold.IsBelow = isBelow || !hasDirection && inherited.Threshold.IsBelow
+}
+
+// findPrice prefers a price that follows a comparison, then any other price,
+// then a bare number, in the highest-weighted segment that has one.
+func findPrice(parsed parsedText) (priceEntity, bool) {
+	tokens := parsed.findSegment(pricePlaceholder)
+	for index, token := range tokens {
+		if price, isPrice := token.entity.(priceEntity); isPrice && tokens.at(index-1).hasConcept("above", "below", "reach") {
+			return price, price.value > 0
+		}
+	}
+	if prices := listEntities[priceEntity](tokens); len(prices) > 0 {
+		return prices[len(prices)-1], prices[len(prices)-1].value > 0
+	}
+	if numbers := listEntities[numberEntity](parsed.findSegment(numberPlaceholder)); len(numbers) > 0 {
+		return priceEntity{numberEntity: numbers[0]}, numbers[0].value > 0
+	}
+	return priceEntity{}, false
+}
+
+func findThresholdDirection(parsed parsedText) (isBelow, isFound bool) {
+	for _, segment := range parsed.segments {
+		for _, concepts := range [][2]string{{"above", "below"}, {"up", "down"}} {
+			for index, token := range segment.tokens {
+				next := segment.tokens.at(segment.tokens.skipWords(index+1, "the", "next", "coming"))
+				if token.hasConcept(concepts[:]...) && (!token.is("over") || !next.hasConcept(durationPlaceholder, datePlaceholder)) {
+					return token.hasConcept(concepts[1]), true
+				}
+			}
+		}
+	}
+	return false, false
+}
+
+// selectReading decides whether "1.850" is 1850 or 1.85: by the typed unit, or
+// else by which is nearer to the commodity's last price.
+func selectReading(price priceEntity, codes []string, markets []Market) float64 {
+	if price.decimalValue == 0 {
+		return price.value
+	}
+	isDecimal := price.unit == oapi.UnitKg || price.unit == oapi.UnitLb || price.unit == oapi.UnitBu
+	for _, market := range markets {
+		if price.unit == "" && market.LastPrice > 0 && slices.Contains(codes, market.Code) {
+			isDecimal = market.LastPrice < math.Sqrt(price.value*price.decimalValue)
+		}
+	}
+	if isDecimal {
+		return price.decimalValue
+	}
+	return price.value
+}

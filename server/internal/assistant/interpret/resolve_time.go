@@ -1,0 +1,103 @@
+package interpret
+
+import (
+	"slices"
+
+	"sheaf/server/internal/calendar"
+	"sheaf/server/internal/oapi"
+)
+
+// resolveTime sets IsPast, and HorizonWeeks or Period.
+func (q *Query) resolveTime(parsed parsedText, class oapi.Intent, inherited Query, today calendar.Date) {
+	if q.Intent == oapi.IntentLastPrice {
+		return
+	}
+	q.IsPast = isAboutPast(parsed.getRequest(), q.Intent, class == intentFollowUp && inherited.IsPast)
+	for index, segment := range parsed.segments {
+		// A date in the background ("our meeting is on Friday") is rarely the target.
+		isRequest := segment.weight >= preambleWeight
+		if q.readDuration(segment.tokens, isRequest, today) {
+			return
+		}
+		canUseDate := isRequest || NeedsCommodity(q.Intent) && !segment.tokens.hasConcept("this_week")
+		isOtherTense := index > 0 && !q.IsPast && segment.tokens.hasConcept("past", "since")
+		if canUseDate && !isOtherTense && q.readDates(segment.tokens, today) {
+			return
+		}
+	}
+	isSameKind := q.Intent == inherited.Intent || usesHorizon(q.Intent) && usesHorizon(inherited.Intent) &&
+		q.Intent != oapi.IntentKeyDates && inherited.Intent != oapi.IntentKeyDates
+	if q.IsPast == inherited.IsPast && isSameKind {
+		q.HorizonWeeks, q.Period = inherited.HorizonWeeks, inherited.Period
+	}
+}
+
+func isAboutPast(request tokenList, intent oapi.Intent, continuesPast bool) bool {
+	switch intent {
+	case oapi.IntentHistory, oapi.IntentNews, oapi.IntentBriefing:
+		return true
+	case oapi.IntentComparison, oapi.IntentRanking:
+		hasPastMarker := request.hasConcept(pastDurationPlaceholder, "past", "since", "history")
+		return (hasPastMarker || continuesPast) && !request.hasConcept("future", "forecast")
+	default:
+		return false
+	}
+}
+
+// readDuration uses the last duration in tokens that fits the query's direction in time.
+func (q *Query) readDuration(tokens tokenList, isRequest bool, today calendar.Date) (isFound bool) {
+	if q.Intent == oapi.IntentSeasonal {
+		return false
+	}
+	for _, duration := range slices.Backward(listEntities[durationEntity](tokens)) {
+		switch {
+		case q.IsPast && (isRequest || duration.isPast && q.Intent == oapi.IntentHistory):
+			q.Period = new(duration.resolvePastPeriod(today))
+			return true
+		case !q.IsPast && !duration.isPast:
+			q.HorizonWeeks = duration.countWeeks()
+			return true
+		}
+	}
+	return false
+}
+
+// readDates uses one date, "since" a date, or the range between two dates.
+func (q *Query) readDates(tokens tokenList, today calendar.Date) (isFound bool) {
+	dates := listEntities[dateEntity](tokens)
+	if len(dates) == 0 {
+		return false
+	}
+	period := dates[len(dates)-1](today, q.IsPast)
+	isDeadline := slices.ContainsFunc(tokens, func(t token) bool { return t.is("before", "by", "until", "till") })
+	switch {
+	case q.IsPast && len(dates) > 1:
+		if first := dates[0](today, true); first.Start.Before(period.Start) {
+			period.Start = first.Start
+		} else if first = dates[0](period.End, true); first.Start.Before(period.Start) {
+			period.Start = first.Start
+		}
+	case q.IsPast && tokens.hasConcept("since") && period.Start.Before(today):
+		period.End = today
+	case q.Intent == oapi.IntentKeyDates && isDeadline && period.End.After(today):
+		period.Start = today
+	}
+	q.Period = &period
+	return true
+}
+
+// findYears returns the length of a seasonal window, or 0. A bare number
+// counts, as in the follow-up "make it 5".
+func findYears(parsed parsedText) int {
+	for _, segment := range parsed.segments {
+		for _, duration := range listEntities[durationEntity](segment.tokens) {
+			if duration.monthCount >= 24 {
+				return int(duration.monthCount / 12)
+			}
+		}
+	}
+	if numbers := listEntities[numberEntity](parsed.getRequest()); len(numbers) > 0 && !parsed.hasConcept(commodityPlaceholder) {
+		return int(numbers[0].value)
+	}
+	return 0
+}

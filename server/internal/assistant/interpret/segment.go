@@ -1,0 +1,155 @@
+package interpret
+
+import (
+	"cmp"
+	"slices"
+)
+
+const (
+	requestWeight          = 1.0
+	secondaryRequestWeight = 0.7
+	preambleWeight         = 0.45
+	backgroundWeight       = 0.3
+
+	// minPreambleLength is the token count from which the start of a sentence
+	// is separated from a request that follows in the same sentence.
+	minPreambleLength = 5
+)
+
+// segment is a sentence or a clause with its influence on the interpretation.
+type segment struct {
+	tokens tokenList
+	weight float64
+}
+
+// splitSegments separates the request from its background, and sorts the
+// segments by descending weight, later ones first.
+func splitSegments(tokens tokenList) []segment {
+	sentences := splitSentences(removeCourtesies(tokens))
+	hasRequest := slices.ContainsFunc(sentences, isRequest)
+	var segments []segment
+	weight := requestWeight
+	for _, sentence := range slices.Backward(sentences) {
+		if hasRequest && !isRequest(sentence) {
+			segments = append(segments, segment{sentence, backgroundWeight})
+			continue
+		}
+		start := findRequestStart(sentence)
+		segments = append(segments, segment{sentence[start:], weight})
+		if start > 0 {
+			segments = append(segments, segment{sentence[:start], weight * preambleWeight})
+		}
+		weight = secondaryRequestWeight
+	}
+	slices.SortStableFunc(segments, func(a, b segment) int { return cmp.Compare(b.weight, a.weight) })
+	return segments
+}
+
+// removeCourtesies drops greetings, thanks and fillers, unless they are the
+// whole message.
+func removeCourtesies(tokens tokenList) tokenList {
+	remaining := slices.DeleteFunc(slices.Clone(tokens), func(t token) bool { return t.hasConcept("courtesy") })
+	if !hasAnyConcept(remaining) {
+		return tokens
+	}
+	return remaining
+}
+
+// splitSentences omits sentences without any concept, such as a signature,
+// unless all are like that.
+func splitSentences(tokens tokenList) []tokenList {
+	var sentences []tokenList
+	start, isMeaningful := 0, hasAnyConcept(tokens)
+	for index, token := range tokens {
+		if index == start && token.endsClause() {
+			start++
+		} else if token.endsSentence() || index == len(tokens)-1 {
+			if sentence := tokens[start : index+1]; !isMeaningful || hasAnyConcept(sentence) {
+				sentences = append(sentences, sentence)
+			}
+			start = index + 1
+		}
+	}
+	return sentences
+}
+
+func hasAnyConcept(tokens tokenList) bool {
+	return slices.ContainsFunc(tokens, func(t token) bool { return len(t.concepts) > 0 })
+}
+
+func isRequest(sentence tokenList) bool {
+	return sentence.at(len(sentence)-1).is("?") || sentence.hasConcept("request") ||
+		opensQuestion(sentence, sentence.skipWords(0, "so", "and", "but", "now", "just")) || findRequestStart(sentence) > 0
+}
+
+func opensQuestion(sentence tokenList, index int) bool {
+	return sentence.at(index).hasConcept("question_word", "request", "display") || isAuxiliary(sentence.at(index))
+}
+
+func isAuxiliary(t token) bool {
+	return t.is("is", "are", "was", "were", "do", "does", "did", "has", "have", "will", "would", "can", "could", "should", "shall")
+}
+
+// findRequestStart returns the index at which a request follows a preamble in
+// the same sentence ("we buy a lot of oats so what is…"), or 0.
+func findRequestStart(sentence tokenList) int {
+	if opensQuestion(sentence, sentence.skipWords(0, "so", "and", "but", "now", "just", ",")) {
+		return 0
+	}
+	for index := 1; index < len(sentence)-2; index++ {
+		previous, current, next := sentence[index-1], sentence[index], sentence[index+1]
+		isAfterBreak := previous.endsClause() || previous.is("so", "but")
+		isInverted := current.hasConcept("question_word") && isAuxiliary(next) || isAuxiliary(current) && next.is("you", "we", "i", "there")
+		if current.hasConcept("request") || isInverted || isAfterBreak && opensQuestion(sentence, index) {
+			if index < minPreambleLength {
+				return 0
+			}
+			return index
+		}
+	}
+	return 0
+}
+
+// removeNegatedClauses drops what the user excludes: "skip the news, …",
+// "meal, not rapeseed". It keeps a message that is nothing but a negation.
+func removeNegatedClauses(tokens tokenList) tokenList {
+	var remaining tokenList
+	isNegated := false
+	for index, token := range tokens {
+		switch {
+		case startsNegation(tokens, index):
+			isNegated = true
+		case token.endsClause() || token.is("but", "just", "only", "i"),
+			token.hasConcept("question_word") && isAuxiliary(tokens.at(index+1)),
+			tokens.at(index-1).hasConcept(commodityPlaceholder) && (token.entity != nil || opensQuestion(tokens, index)):
+			isNegated = false
+		}
+		if !isNegated {
+			remaining = append(remaining, token)
+		}
+	}
+	if !hasAnyConcept(remaining) {
+		return tokens
+	}
+	return remaining
+}
+
+func startsNegation(tokens tokenList, index int) bool {
+	next := tokens.at(index + 1)
+	isClauseStart := index == 0 || tokens[index-1].endsClause() || tokens[index-1].is("no")
+	return tokens[index].hasConcept("negation") ||
+		tokens[index].is("not") && (next.entity != nil || next.is("the") || isClauseStart && !next.is("sure"))
+}
+
+// matchSelfCorrection reduces "wheat, no sorry, corn" to its second entity.
+func matchSelfCorrection(tokens tokenList, start int) (token, int) {
+	if tokens[start].entity == nil {
+		return token{}, 0
+	}
+	end := tokens.skipWords(start+1, ",", "-", "no", "sorry", "wait", "actually", "i", "mean", "meant", "make", "that", "rather", "uh", "um", "er")
+	hasMarker := slices.ContainsFunc(tokens[start+1:end], func(t token) bool { return t.is("no", "sorry", "actually", "mean", "meant") })
+	if !hasMarker || tokens.at(end).text != tokens[start].text {
+		return token{}, 0
+	}
+	return tokens[end], end + 1
+}
