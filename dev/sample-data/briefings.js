@@ -1,5 +1,6 @@
 import { addDays, addWeeks, countDays, getWeekStart } from '../dates.js';
 import { SAMPLE_COMMODITIES } from './commodities.js';
+import { findStrongestDriver, formatDriverPhrase } from './drivers.js';
 
 const UNIT_LABELS = { t: 't', kg: 'kg', '100kg': '100 kg' };
 const GENERAL_EVENTS = [
@@ -37,13 +38,24 @@ const composeForecastSummary = (commodity, { path, lastPrice }) => {
   return `${commodity.name} is forecast to ${verb} ${formatPriceWithUnit(p50, commodity)} by ${formatDate(date)}.`;
 };
 
+const composeLeadSentence = (commodity, { drivers }) => {
+  const { name, direction } = findStrongestDriver(drivers);
+  const effect = direction === 'up' ? 'draws support' : 'is under pressure';
+  return `${commodity.name} ${effect} from ${formatDriverPhrase(name)}.`;
+};
+
+const composeRangeSentence = (commodity, { bands }) => {
+  const { date, p10, p90 } = bands[11];
+  return `Our 80% range for ${formatDate(date)} is ${formatPrice(p10, commodity)} to ${formatPrice(p90, commodity)}.`;
+};
+
 const composeOverview = (commodity, forecast, news) => {
   const lastPrice = formatPriceWithUnit(forecast.lastPrice, commodity);
   const headlines = news
     .filter(item => item.commodityCodes.includes(commodity.code))
     .map(item => `- [${item.headline}](${item.url}). ${item.rationale}`);
   return [
-    `${commodity.name} stood at **${lastPrice}** on ${formatDate(forecast.lastPriceDate)}. ${forecast.analystNote}`,
+    `${composeLeadSentence(commodity, forecast)} It stood at **${lastPrice}** on ${formatDate(forecast.lastPriceDate)}. ${composeRangeSentence(commodity, forecast)}`,
     ...headlines,
   ].join('\n\n');
 };

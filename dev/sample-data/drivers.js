@@ -97,3 +97,11 @@ export const findStrongestDriver = drivers =>
       ? driver
       : strongest,
   );
+
+const PROPER_NAME_PATTERN = /^(Asian|Canadian|EU|Nordic|South|Thai|Ukraine) /;
+
+/** Returns a driver's name as it is written inside a sentence. */
+export const formatDriverPhrase = name => {
+  const phrase = PROPER_NAME_PATTERN.test(name) ? name : name.toLowerCase();
+  return /(area|crop|price|rate|yield)$/.test(name) ? `the ${phrase}` : phrase;
+};

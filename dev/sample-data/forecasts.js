@@ -6,7 +6,11 @@ import {
   getWeekStart,
 } from '../dates.js';
 import { createRange, roundToDecimals } from '../numbers.js';
-import { findStrongestDriver, listDriverParameters } from './drivers.js';
+import {
+  findStrongestDriver,
+  formatDriverPhrase,
+  listDriverParameters,
+} from './drivers.js';
 import {
   getEquilibriumPrice,
   getPersistence,
@@ -81,7 +85,7 @@ const composeAnalystNote = (drivers, logChange) => {
   const trend = logChange > 0 ? 'firmer' : 'softer';
   const outlook = Math.abs(logChange) < 0.01 ? 'steady' : trend;
   const role = direction === 'up' ? 'support' : 'pressure';
-  return `We expect ${outlook} prices over the next three months. ${name} will be the main source of ${role}.`;
+  return `We expect ${outlook} prices over the next three months. The main ${role} comes from ${formatDriverPhrase(name)}.`;
 };
 
 /** Generates a ForecastInput from the prices before asOfDate. */
