@@ -42,10 +42,13 @@ func (s *Service) PublishForecasts(ctx context.Context, batch oapi.ForecastBatch
 			return err
 		}
 		plan := planPublication(submissions, stored)
-		result.Items = plan.items
 		if err := completeSubmissions(tx, validator, plan.additions); err != nil {
 			return err
 		}
+		if err := validator.Err(); err != nil {
+			return err
+		}
+		result.Items = plan.items
 		return plan.store(tx, validator.now)
 	})
 	return result, err
@@ -111,5 +114,5 @@ func completeSubmissions(tx *gorm.DB, validator *validator, submissions []*submi
 	for _, submission := range submissions {
 		submission.complete(validator, seriesByCode[submission.row.CommodityCode])
 	}
-	return validator.Err()
+	return nil
 }

@@ -34,7 +34,8 @@ type asOfKey struct {
 
 func (row forecastRow) getAsOfKey() asOfKey { return asOfKey{row.CommodityCode, row.AsOf.UnixMicro()} }
 
-// parseSubmissions validates a batch and returns one submission per input.
+// parseSubmissions adds the violations of inputs to validator. If there are none,
+// it returns one submission per input.
 func parseSubmissions(validator *validator, inputs []oapi.ForecastInput, commodities []commodityRow) ([]*submission, error) {
 	var submissions []*submission
 	firstByKey := make(map[asOfKey]*submission)
@@ -45,7 +46,9 @@ func parseSubmissions(validator *validator, inputs []oapi.ForecastInput, commodi
 			validator.Add(field+".commodityCode", "%s is not a commodity", input.CommodityCode)
 			continue
 		}
-		validator.checkForecast(field, input, commodities[commodityIndex].Commodity)
+		if !validator.checkForecast(field, input, commodities[commodityIndex].Commodity) {
+			continue
+		}
 
 		current := &submission{field: field, row: newForecastRow(input, validator.now), lastPriceDate: input.LastPriceDate}
 		if input.History != nil {
@@ -62,7 +65,7 @@ func parseSubmissions(validator *validator, inputs []oapi.ForecastInput, commodi
 		}
 		submissions = append(submissions, current)
 	}
-	return submissions, validator.Err()
+	return submissions, nil
 }
 
 func newForecastRow(input oapi.ForecastInput, publishedAt time.Time) forecastRow {

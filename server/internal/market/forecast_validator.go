@@ -19,19 +19,14 @@ const (
 	maxElasticity = 20
 )
 
-// checkForecast applies the rules that need no stored prices.
-func (v *validator) checkForecast(field string, input oapi.ForecastInput, commodity oapi.Commodity) {
+// checkForecast applies the rules that need no stored prices. It reports whether
+// asOf and lastPrice are valid, which the remaining rules require.
+func (v *validator) checkForecast(field string, input oapi.ForecastInput, commodity oapi.Commodity) bool {
 	v.checkUnitAndCurrency(field+".", commodity, input.Unit, input.Currency)
+	isAsOfValid := v.checkAsOf(field+".asOf", input.AsOf)
+	isLastPriceValid := v.checkPrice(field+".lastPrice", input.LastPrice)
 
 	asOfDate := calendar.DateOf(input.AsOf)
-	if input.AsOf.After(v.now.Add(maxClockSkew)) {
-		v.Add(field+".asOf", "%s is in the future; the server time is %s",
-			input.AsOf.Format(time.RFC3339), v.now.UTC().Format(time.RFC3339))
-	} else {
-		v.checkPriceDate(field+".asOf", asOfDate)
-	}
-
-	v.checkPrice(field+".lastPrice", input.LastPrice)
 	if date := input.LastPriceDate; date != nil && v.checkPriceDate(field+".lastPriceDate", *date) {
 		// A provider east of UTC may send asOf in UTC and a price of the local date.
 		if date.After(calendar.DateOf(input.AsOf.In(easternmostZone))) {
@@ -43,6 +38,15 @@ func (v *validator) checkForecast(field string, input oapi.ForecastInput, commod
 	v.checkBands(field+".bands", input, medians)
 	v.checkHorizons(field, input)
 	v.checkDrivers(field+".drivers", input.Drivers)
+	return isAsOfValid && isLastPriceValid
+}
+
+func (v *validator) checkAsOf(field string, asOf time.Time) bool {
+	if asOf.After(v.now.Add(maxClockSkew)) {
+		v.Add(field, "%s is in the future; the server time is %s", asOf.Format(time.RFC3339), v.now.UTC().Format(time.RFC3339))
+		return false
+	}
+	return v.checkPriceDate(field, calendar.DateOf(asOf))
 }
 
 // checkPath returns the p50 of each path date.
