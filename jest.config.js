@@ -4,6 +4,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@native-html',
   '@reduxjs',
+  '@sentry',
   'react-redux',
   'immer',
   'marked',

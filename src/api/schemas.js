@@ -25,22 +25,24 @@ const describeUnorderedQuantiles = quantiles => {
 };
 
 /** A forecast with p10 ≤ p25 ≤ p50 ≤ p75 ≤ p90 on every date. */
-export const forecastSchema = zForecast.superRefine((forecast, context) => {
-  const medianByDate = new Map(
-    forecast.path.map(({ date, p50 }) => [date, p50]),
-  );
-  forecast.bands.forEach((band, index) => {
-    const message = medianByDate.has(band.date)
-      ? describeUnorderedQuantiles({
-          ...band,
-          p50: medianByDate.get(band.date),
-        })
-      : `path has no point for ${band.date}`;
-    if (message) {
-      context.addIssue({ code: 'custom', path: ['bands', index], message });
-    }
+export const forecastSchema = zForecast
+  .extend({ bands: zForecast.shape.bands.min(1) })
+  .superRefine((forecast, context) => {
+    const medianByDate = new Map(
+      forecast.path.map(({ date, p50 }) => [date, p50]),
+    );
+    forecast.bands.forEach((band, index) => {
+      const message = medianByDate.has(band.date)
+        ? describeUnorderedQuantiles({
+            ...band,
+            p50: medianByDate.get(band.date),
+          })
+        : `path has no point for ${band.date}`;
+      if (message) {
+        context.addIssue({ code: 'custom', path: ['bands', index], message });
+      }
+    });
   });
-});
 
 const hasValidXValues = ({ type, series }) =>
   type !== 'line' ||

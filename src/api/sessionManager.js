@@ -135,6 +135,9 @@ export const createSessionManager = ({
       }
     });
 
+  /** Resolves with `undefined` if no tokens are stored. */
+  const getTokenOwnerId = async () => (await tokenStorage.getTokens())?.userId;
+
   const hasTokens = async () => (await tokenStorage.getTokens()) !== null;
 
   return {
@@ -143,6 +146,7 @@ export const createSessionManager = ({
     endSession,
     sendPendingLogouts,
     hasTokens,
+    getTokenOwnerId,
     discardTokens,
   };
 };

@@ -1,12 +1,14 @@
 import * as z from 'zod';
-import { zSession } from './generated/schemas';
+import { zId, zSession } from './generated/schemas';
 import { parseJson } from './parsing';
 import { createTaskQueue } from './taskQueue';
 
 export const TOKENS_KEY = 'tokens.v1';
 export const PENDING_LOGOUTS_KEY = 'pendingLogouts.v1';
 
-const tokensSchema = zSession.pick({ accessToken: true, refreshToken: true });
+const tokensSchema = zSession
+  .pick({ accessToken: true, refreshToken: true })
+  .extend({ userId: zId });
 const storedTokensSchema = tokensSchema.nullable().catch(null);
 const pendingLogoutsSchema = z.array(tokensSchema).catch([]);
 
@@ -43,11 +45,11 @@ export const createTokenStorage = secureStorage => {
   return {
     getTokens: () => enqueue(readTokens),
 
-    setTokens: ({ accessToken, refreshToken }) =>
+    setTokens: ({ accessToken, refreshToken, user }) =>
       enqueue(() =>
         secureStorage.setItem(
           TOKENS_KEY,
-          JSON.stringify({ accessToken, refreshToken }),
+          JSON.stringify({ accessToken, refreshToken, userId: user.id }),
         ),
       ),
 

@@ -57,39 +57,39 @@ const REDACTORS = {
     hasRevokedSection(briefing, isRevoked) ? null : briefing,
 };
 
-const redactCache = revokedCodes => (dispatch, getState) => {
-  const { selectAllQueryEntries, updateQueryData, removeQueryData } =
-    baseApi.util;
+const redactQuery = (queryCacheKey, revokedCodes) => (dispatch, getState) => {
+  const { updateQueryData, removeQueryData } = baseApi.util;
+  const { endpointName, originalArgs, data } =
+    getState().api.queries[queryCacheKey] ?? {};
+  if (!data) {
+    return;
+  }
   const isRevoked = code => revokedCodes.includes(code);
-
-  selectAllQueryEntries(getState())
-    .filter(({ data }) => data)
-    .forEach(({ endpointName, originalArgs, data }) => {
-      const remainder = REDACTORS[endpointName]?.(
-        data,
-        isRevoked,
-        originalArgs,
-      );
-      if (!remainder) {
-        dispatch(removeQueryData(endpointName, originalArgs));
-      } else if (remainder !== data) {
-        dispatch(updateQueryData(endpointName, originalArgs, () => remainder));
-      }
-    });
+  const remainder = REDACTORS[endpointName]?.(data, isRevoked, originalArgs);
+  if (!remainder) {
+    dispatch(removeQueryData(endpointName, originalArgs));
+  } else if (remainder !== data) {
+    dispatch(updateQueryData(endpointName, originalArgs, () => remainder));
+  }
 };
+
+const isCommodityCode = code => zCommodityCode.safeParse(code).success;
 
 /** Removes everything on the device that needs one of `revokedCodes`. */
-export const purgeRevokedContent = revokedCodes => async dispatch => {
-  dispatch(redactCache(revokedCodes));
-  dispatch(entitlementsRevoked(revokedCodes));
+export const purgeRevokedContent =
+  revokedCodes => async (dispatch, getState) => {
+    Object.keys(getState().api.queries).forEach(queryCacheKey =>
+      dispatch(redactQuery(queryCacheKey, revokedCodes)),
+    );
+    dispatch(entitlementsRevoked(revokedCodes));
 
-  const hasLostCommodity = revokedCodes.some(
-    code => zCommodityCode.safeParse(code).success,
-  );
-  await Promise.all([
-    hasLostCommodity && dispatch(removeAllFiles()),
-    ...dispatch(baseApi.util.getRunningQueriesThunk()),
-  ]);
-  // The responses that were in flight may predate the revocation.
-  dispatch(redactCache(revokedCodes));
-};
+    // A response that is in flight may predate the revocation.
+    const redactOnArrival = async runningQuery => {
+      await runningQuery;
+      dispatch(redactQuery(runningQuery.queryCacheKey, revokedCodes));
+    };
+    await Promise.all([
+      ...dispatch(baseApi.util.getRunningQueriesThunk()).map(redactOnArrival),
+      revokedCodes.some(isCommodityCode) && dispatch(removeAllFiles()),
+    ]);
+  };

@@ -18,26 +18,34 @@ const clearUserData = () => dispatch => {
   return dispatch(removeAllFiles());
 };
 
-/** Reconciles the rehydrated session with the tokens in encrypted storage. */
+/**
+ * Reconciles the rehydrated session with encrypted storage. Tokens that do not
+ * belong to the stored user are wiped: the iOS keychain outlasts an uninstall.
+ */
 export const restoreSession =
   () =>
   async (dispatch, getState, { apiClient, services }) => {
+    const user = selectDataOwner(getState());
     try {
-      if (!selectDataOwner(getState())) {
-        // The iOS keychain keeps the tokens of an earlier installation.
-        await Promise.all([
-          apiClient.discardTokens(),
-          dispatch(removeAllFiles()),
-        ]);
-      } else if (!(await apiClient.hasTokens())) {
+      if (!user || user.id !== (await apiClient.getTokenOwnerId())) {
         dispatch(sessionExpired());
+        await apiClient.discardTokens();
       }
     } catch (error) {
       // Unreadable tokens are not missing: a locked iPhone hides its keychain.
       services.crashReporter.captureError(error);
     }
     dispatch(sessionRestored());
+    if (!user) {
+      await dispatch(removeAllFiles());
+    }
   };
+
+/** Sends the logouts of sessions that have already ended on the device. */
+export const sendPendingLogouts =
+  () =>
+  (_dispatch, _getState, { apiClient, services }) =>
+    apiClient.sendPendingLogouts().catch(services.crashReporter.captureError);
 
 /** Resolves with the user, or rejects with an `ApiError`. */
 export const signIn =
@@ -53,14 +61,9 @@ export const signIn =
     }
     dispatch(signedIn(user));
     dispatch(refreshContent());
+    dispatch(sendPendingLogouts());
     return user;
   };
-
-/** Sends the logouts of sessions that have already ended on the device. */
-export const sendPendingLogouts =
-  () =>
-  (_dispatch, _getState, { apiClient, services }) =>
-    apiClient.sendPendingLogouts().catch(services.crashReporter.captureError);
 
 /**
  * Clears the device at once, without waiting for the network. The logout then

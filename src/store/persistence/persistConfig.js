@@ -1,7 +1,7 @@
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import { createTaskQueue } from '../../api/taskQueue';
 import { createRecordStorage } from './recordStorage';
-import { readState, STORED_SLICE_NAMES, toRecords } from './stateRecords';
+import { readStoredState, STORED_SLICE_NAMES, toRecords } from './stateRecords';
 
 /**
  * Creates a redux-persist storage engine that spreads the state over many small
@@ -14,7 +14,7 @@ const createStorageEngine = services => {
   let latestState;
   let hasReportedFailure = false;
 
-  // A failed write is repeated with the next change of state.
+  // A failed write is repeated at every change of state, and would flood reports.
   const reportFirstFailure = error => {
     if (!hasReportedFailure) {
       hasReportedFailure = true;
@@ -24,8 +24,8 @@ const createStorageEngine = services => {
 
   return {
     getItem: async () => {
-      await loadRecordNames();
-      return readState(readRecord);
+      await loadRecordNames().catch(reportFirstFailure);
+      return readStoredState(readRecord);
     },
     setItem: (_key, state) => {
       // redux-persist mutates `state` as it stages the next write.

@@ -1,4 +1,5 @@
-import { shallowEqual } from 'react-redux';
+/* global TextEncoder */
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import * as z from 'zod';
 import { describeSchemaError, parseJson } from '../../api/parsing';
 import { migrateRecord, STORAGE_VERSION } from './migrations';
@@ -6,20 +7,18 @@ import { migrateRecord, STORAGE_VERSION } from './migrations';
 const KEY_PREFIX = 'store/';
 
 /** AsyncStorage on Android cannot read back a value above about 2 MB. */
-export const MAX_RECORD_BYTES = 1_900_000;
+const MAX_RECORD_BYTES = 1_900_000;
 
 const envelopeSchema = z.object({
   version: z.int().positive(),
   value: z.unknown(),
 });
 
-const serializeRecord = value =>
-  JSON.stringify({ version: STORAGE_VERSION, value });
+export const countBytes = text => new TextEncoder().encode(text).length;
 
-const isWithinSizeLimit = text =>
-  new TextEncoder().encode(text).length <= MAX_RECORD_BYTES;
-
-export const fitsInRecord = value => isWithinSizeLimit(serializeRecord(value));
+/** A deep comparison that skips the parts that are the same object. */
+const isUnchanged = (storedValue, value) =>
+  copyWithStructuralSharing(storedValue, value) === storedValue;
 
 /** Stores named, versioned JSON objects, each under its own key. */
 export const createRecordStorage = ({ storage, crashReporter }) => {
@@ -60,8 +59,8 @@ export const createRecordStorage = ({ storage, crashReporter }) => {
   };
 
   const writeRecord = async (name, value) => {
-    const text = serializeRecord(value);
-    if (isWithinSizeLimit(text)) {
+    const text = JSON.stringify({ version: STORAGE_VERSION, value });
+    if (countBytes(text) <= MAX_RECORD_BYTES) {
       await storage.setItem(KEY_PREFIX + name, text);
     } else {
       await storage.removeItem(KEY_PREFIX + name);
@@ -80,7 +79,7 @@ export const createRecordStorage = ({ storage, crashReporter }) => {
     );
     await Promise.all(obsoleteNames.map(removeRecord));
     for (const [name, value] of records) {
-      if (!shallowEqual(storedValues.get(name), value)) {
+      if (!isUnchanged(storedValues.get(name), value)) {
         await writeRecord(name, value);
       }
     }

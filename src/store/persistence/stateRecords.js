@@ -102,7 +102,7 @@ const readUserState = async (readRecord, user) => {
 };
 
 /** Inverts `toRecords`. Only the records of the stored user are read. */
-export const readState = async readRecord => {
+export const readStoredState = async readRecord => {
   const device = await readRecord(DEVICE_RECORD_NAME, deviceSchema);
   if (!device) {
     return undefined;

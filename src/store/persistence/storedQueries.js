@@ -13,7 +13,9 @@ import {
   zNewsList,
 } from '../../api/generated/schemas';
 import { briefingDetailSchema, conversationSchema } from '../../api/schemas';
-import { fitsInRecord } from './recordStorage';
+import { countBytes } from './recordStorage';
+
+const MAX_LIST_BYTES = 1_800_000;
 
 const createPagesSchema = pageSchema =>
   z.object({
@@ -36,6 +38,7 @@ const STORED_ENDPOINTS = {
     maxCount: 1,
     schema: createPagesSchema(zConversationList),
   },
+  // Skips the embedded forecasts, whose validation would dominate start-up.
   getBriefing: { maxCount: 53, schema: briefingDetailSchema },
   getForecast: { maxCount: 60, schema: zForecast },
   getForecastAccuracy: { maxCount: 30, schema: zForecastAccuracy },
@@ -61,13 +64,16 @@ const dropLastPage = ({ pages, pageParams }) => ({
   pageParams: pageParams.slice(0, -1),
 });
 
-/** A list keeps as many of its first pages as fit in one record. */
-const createQueryRecord = weakMapMemoize((data, endpointName, argJson) => {
-  let record = { endpointName, arg: JSON.parse(argJson), data };
-  while (record.data.pages?.length > 1 && !fitsInRecord(record)) {
-    record = { ...record, data: dropLastPage(record.data) };
+/** Keeps as many of a list's first pages as fit in one record. */
+const limitPages = weakMapMemoize(data => {
+  let limitedData = data;
+  while (
+    limitedData.pages?.length > 1 &&
+    countBytes(JSON.stringify(limitedData)) > MAX_LIST_BYTES
+  ) {
+    limitedData = dropLastPage(limitedData);
   }
-  return record;
+  return limitedData;
 });
 
 /** Converts RTK Query's state to a list of `{cacheKey, fetchedAt, record}`. */
@@ -83,11 +89,7 @@ export const toStoredQueries = ({ queries }) =>
       .map(([cacheKey, { data, originalArgs = null, fulfilledTimeStamp }]) => ({
         cacheKey,
         fetchedAt: fulfilledTimeStamp,
-        record: createQueryRecord(
-          data,
-          endpointName,
-          JSON.stringify(originalArgs),
-        ),
+        record: { endpointName, arg: originalArgs, data: limitPages(data) },
       })),
   );
 
