@@ -1,3 +1,4 @@
+/* global performance */
 export const LOCK_TIMEOUT_MS = 60_000;
 
 /**

@@ -19,6 +19,12 @@ export const createInbox = ({ storage, handleNotification }) => {
           await cursorStore.write({ userId, afterId: notification.id });
         }
       }),
+    rewindCursor: (userId, afterId) =>
+      enqueue(async () => {
+        if ((await cursorStore.read())?.userId === userId) {
+          await cursorStore.write({ userId, afterId });
+        }
+      }),
     readCursor: () => enqueue(cursorStore.read),
     writeCursor: cursor => enqueue(() => cursorStore.write(cursor)),
     removeCursor: () => enqueue(cursorStore.remove),

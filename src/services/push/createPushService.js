@@ -50,17 +50,26 @@ export const createPushService = ({
     }
   };
 
+  const fetchMissedNotifications = async ({ userId, afterId }, signal) => {
+    const { items, latestId } = await requests.listNotifications({
+      afterId,
+      signal,
+    });
+    // A server restored from a backup issues lower ids again.
+    if (latestId < afterId) {
+      await inbox.rewindCursor(userId, latestId);
+    }
+    for (const notification of items) {
+      await inbox.deliver(userId, notification);
+    }
+  };
+
   const pollNotifications = async () => {
     const cursor = await inbox.readCursor();
     // iOS refuses to read the tokens while the phone is locked.
-    const canReadTokens = await apiClient.hasTokens().catch(() => false);
-    if (cursor && canReadTokens && (await hasPermission())) {
-      const { items } = await requests.listNotifications({
-        afterId: cursor.afterId,
-      });
-      for (const notification of items) {
-        await inbox.deliver(cursor.userId, notification);
-      }
+    const userId = await apiClient.getTokenOwnerId().catch(() => null);
+    if (userId && cursor?.userId === userId && (await hasPermission())) {
+      await fetchMissedNotifications(cursor);
     }
   };
 
@@ -76,22 +85,24 @@ export const createPushService = ({
   };
 
   /** A user without a cursor starts at the newest notification, not the backlog. */
-  const loadAfterId = async (userId, signal) => {
+  const synchronizeCursor = async (userId, signal) => {
     const cursor = await inbox.readCursor();
     if (cursor?.userId === userId) {
-      return cursor.afterId;
+      await fetchMissedNotifications(cursor, signal);
+    } else {
+      const { latestId } = await requests.listNotifications({ signal });
+      await inbox.writeCursor({ userId, afterId: latestId });
     }
-    const { latestId } = await requests.listNotifications({ signal });
-    await inbox.writeCursor({ userId, afterId: latestId });
-    return latestId;
+    return inbox.readCursor();
   };
 
   const readStream = async (userId, controller) => {
     const { signal } = controller;
+    const cursor = await synchronizeCursor(userId, signal);
     let deliveries = Promise.resolve();
     await requests
       .streamNotifications({
-        afterId: await loadAfterId(userId, signal),
+        afterId: cursor?.afterId,
         signal,
         onNotification: notification => {
           // A failed delivery skips the later ones and ends the connection, so

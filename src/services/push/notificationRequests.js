@@ -16,7 +16,7 @@ export const createNotificationRequests = apiClient => ({
 
   /** Sends nothing after a sign-out, whose logout removes the registration. */
   unregisterDevice: async () => {
-    if (await apiClient.hasTokens()) {
+    if (await apiClient.getTokenOwnerId()) {
       await apiClient.request({ method: 'DELETE', url: '/devices' });
     }
   },
