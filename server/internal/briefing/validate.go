@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"sheaf/server/internal/apperror"
+	"sheaf/server/internal/markdown"
 	"sheaf/server/internal/oapi"
 )
 
@@ -22,7 +23,10 @@ func (s *Service) parseContent(ctx context.Context, input oapi.BriefingInput) (c
 	if monday := input.WeekStart.WeekStart(); monday != input.WeekStart {
 		violations.Add("weekStart", "%s is not a Monday; its week starts on %s", input.WeekStart, monday)
 	}
-	parsed := content{Overview: input.Overview, Dates: parseKeyDates(&violations, "dates", input.Dates)}
+	parsed := content{
+		Overview: parseOverview(&violations, "overview", input.Overview),
+		Dates:    parseKeyDates(&violations, "dates", input.Dates),
+	}
 
 	indexByCode := map[string]int{}
 	for index, sectionInput := range input.Sections {
@@ -33,6 +37,7 @@ func (s *Service) parseContent(ctx context.Context, input oapi.BriefingInput) (c
 			violations.Add(field+"commodityCode", "%s duplicates sections[%d]", code, previousIndex)
 		}
 		indexByCode[code] = index
+		sectionInput.Overview = parseOverview(&violations, field+"overview", sectionInput.Overview)
 		parsed.Sections = append(parsed.Sections, section{
 			CommodityCode:   code,
 			Overview:        sectionInput.Overview,
@@ -59,6 +64,14 @@ func validateNewsIDs(violations *apperror.Violations, ids []uuid.UUID, published
 			violations.Add(fmt.Sprintf("newsIds[%d]", index), "news item %s is unknown or withdrawn", id)
 		}
 	}
+}
+
+func parseOverview(violations *apperror.Violations, field, source string) string {
+	if markdown.HasOversizedTable(source) {
+		violations.Add(field, "has a table with more than %d columns", markdown.MaxTableColumnCount)
+		return ""
+	}
+	return source
 }
 
 func parseKeyDates(violations *apperror.Violations, field string, inputs *oapi.KeyDateInputs) []oapi.KeyDateInput {

@@ -49,15 +49,13 @@ func RenderBriefing(briefing oapi.Briefing, commodities map[string]oapi.Commodit
 
 	chapters := [][]block{
 		c.layOutChapter("Overview", c.layOutMarkdown(briefing.GeneralOverview, contentWidth)),
-		c.layOutChapter("The next 4 weeks", c.layOutForecastSummary(*briefing.Sections, commodities)),
+		c.layOutChapter("4-week forecasts", c.layOutForecastSummary(*briefing.Sections, commodities)),
+		c.layOutChapter("Dates", c.layOutKeyDates(briefing.Dates, commodities)),
+		c.layOutChapter("News", c.layOutNews(*briefing.News, commodities)),
 	}
 	for _, section := range *briefing.Sections {
 		chapters = append(chapters, c.layOutCommodity(section, commodities[section.CommodityCode]))
 	}
-	chapters = append(chapters,
-		c.layOutChapter("Dates", c.layOutKeyDates(briefing.Dates, commodities)),
-		c.layOutChapter("News", c.layOutNews(*briefing.News, commodities)),
-	)
 	c.drawPages(briefing, slices.Concat(chapters...))
 
 	var output bytes.Buffer
@@ -69,8 +67,8 @@ func RenderBriefing(briefing oapi.Briefing, commodities map[string]oapi.Commodit
 
 func (c *canvas) layOutForecastSummary(sections []oapi.BriefingSection, commodities map[string]oapi.Commodity) []block {
 	summary := table{
-		alignments: []alignment{alignLeft, alignLeft, alignRight, alignRight, alignRight, alignRight},
-		rows:       [][]cell{newHeaderRow("Market", "Unit", "Last price", "Median", "P10–P90", "Change")},
+		alignments: []alignment{alignLeft, alignLeft, alignLeft, alignRight, alignRight, alignRight, alignRight},
+		rows:       [][]cell{newHeaderRow("Market", "As of", "Unit", "Last price", "Median", "P10–P90", "Change")},
 	}
 	for _, section := range sections {
 		forecast, commodity := section.Forecast, commodities[section.CommodityCode]
@@ -86,6 +84,7 @@ func (c *canvas) layOutForecastSummary(sections []oapi.BriefingSection, commodit
 		}
 		summary.rows = append(summary.rows, []cell{
 			newCell(commodity.Name, styleTable.withFont(fontSemiBold)),
+			newCell(format.ShortDate(forecast.AsOfDate), styleTable.withColor(colorTextSecondary)),
 			newCell(format.PriceUnit(commodity.Currency, commodity.Unit), styleTable.withColor(colorTextSecondary)),
 			newCell(format.English.FormatPrice(forecast.LastPrice, commodity), styleTable),
 			median,
@@ -129,12 +128,12 @@ func (c *canvas) layOutNews(items []oapi.NewsItem, commodities map[string]oapi.C
 			c.layOutText(item.Rationale, styleBody, textWidth),
 			c.layOutText(strings.Join(byline, " · "), styleCaption, textWidth),
 		)
-		pill := block{height: styleBody.lineHeight, draw: func(x, y float64) {
+		text = decorateFirstBlock(text, styleBody.lineHeight, func(x, y float64) {
 			assessment := assessmentPills[item.Assessment]
 			c.drawPill(assessment.label, assessment.tone, x+contentWidth, y+styleBody.lineHeight/2)
-		}}
+		})
 		separator := []block{{height: paragraphGap, draw: func(x, y float64) { c.drawHairline(x, y, contentWidth) }}}
-		blocks = appendWithGap(blocks, paragraphGap, keepTogether(separator, joinColumns(pill, text)))
+		blocks = appendWithGap(blocks, paragraphGap, keepTogether(separator, text))
 	}
 	return blocks
 }

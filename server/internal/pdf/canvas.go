@@ -6,7 +6,7 @@ import (
 )
 
 const (
-	pillHeight  = 15.0
+	pillHeight  = 16.0
 	pillPadding = 7.0
 )
 
@@ -70,6 +70,10 @@ func (c *canvas) drawText(text string, style textStyle, x, centerY float64, alig
 	return width
 }
 
+func (c *canvas) setOpacity(opacity float64) {
+	c.SetAlpha(opacity, "Normal")
+}
+
 func (c *canvas) fillRectangle(x, y, width, height, cornerRadius float64, fill color) {
 	c.SetFillColor(fill.toRGB())
 	c.RoundedRect(x, y, width, height, min(cornerRadius, width/2, height/2), "1234", "F")
@@ -100,11 +104,12 @@ func (c *canvas) drawHairline(x, y, width float64) {
 }
 
 // drawPill draws label with the arrow and colors of pillTone, ending at rightX.
-// It returns the width.
-func (c *canvas) drawPill(label string, pillTone tone, rightX, centerY float64) float64 {
-	label = pillTone.arrow + " " + label
-	width := c.measureText(label, styleLabel) + 2*pillPadding
+func (c *canvas) drawPill(label string, pillTone tone, rightX, centerY float64) {
+	width := c.measurePill(label, pillTone)
 	c.fillRectangle(rightX-width, centerY-pillHeight/2, width, pillHeight, pillHeight/2, pillTone.background)
-	c.drawText(label, styleLabel.withColor(pillTone.foreground), rightX-pillPadding, centerY, alignRight)
-	return width
+	c.drawText(pillTone.prependArrow(label), styleLabel.withColor(pillTone.foreground), rightX-pillPadding, centerY, alignRight)
+}
+
+func (c *canvas) measurePill(label string, pillTone tone) float64 {
+	return c.measureText(pillTone.prependArrow(label), styleLabel) + 2*pillPadding
 }

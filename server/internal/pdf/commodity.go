@@ -10,78 +10,88 @@ import (
 )
 
 const (
-	columnGap    = 16.0
-	figureGap    = 10.0
-	driversWidth = contentWidth - chartWidth - columnGap
+	columnGap = 16.0
+	figureGap = 10.0
 )
 
+// layOutCommodity starts a new page if the section has a forecast.
 func (c *canvas) layOutCommodity(section oapi.BriefingSection, commodity oapi.Commodity) []block {
-	blocks := keepWithNext(c.layOutBookmark(commodity.Name), c.layOutCommodityHeading(section.Forecast, commodity))
-	blocks = appendWithGap(blocks, paragraphGap, c.layOutText(section.ForecastSummary, styleBody.withFont(fontSemiBold), contentWidth))
-	if forecast := section.Forecast; forecast != nil {
-		drivers := indentBlocks(c.layOutDrivers(forecast.Drivers), chartWidth+columnGap)
-		blocks = appendWithGap(keepWithNext(blocks), figureGap, joinColumns(c.layOutFanChart(*forecast, commodity), drivers))
-		blocks = appendWithGap(blocks, figureGap, keepTogether(c.layOutTable(buildHorizonTable(*forecast, commodity), contentWidth)))
-	} else {
-		blocks = appendWithGap(blocks, paragraphGap, c.layOutText("No forecast is available for this week.", styleCaption, contentWidth))
+	heading := keepWithNext(c.layOutBookmark(commodity.Name), c.layOutCommodityHeading(section.Forecast, commodity), newSpacer(columnGap))
+	heading[0].startsPage = section.Forecast != nil
+
+	body := c.layOutMarkdown(section.Overview, contentWidth)
+	body = c.appendSubsection(body, "Forecast", c.layOutForecast(section, commodity))
+	if section.Forecast != nil {
+		body = c.appendSubsection(body, "Drivers", c.layOutDrivers(section.Forecast.Drivers))
 	}
-	blocks = appendWithGap(blocks, figureGap, c.layOutMarkdown(section.Overview, contentWidth))
-	return slices.Concat(newSpacer(sectionGap), blocks)
+	return slices.Concat(newSpacer(sectionGap), heading, c.addContinuationLabel(commodity.Name, body))
+}
+
+func (c *canvas) appendSubsection(blocks []block, title string, body []block) []block {
+	if len(body) == 0 {
+		return blocks
+	}
+	heading := keepWithNext(c.layOutText(title, styleSubheading, contentWidth), newSpacer(paragraphGap/2))
+	return appendWithGap(blocks, columnGap, keepTogether(heading, body))
+}
+
+func (c *canvas) layOutForecast(section oapi.BriefingSection, commodity oapi.Commodity) []block {
+	blocks := c.layOutText(section.ForecastSummary, styleBody, contentWidth)
+	if section.Forecast == nil {
+		return append(blocks, c.layOutText("No chart is available for this week.", styleCaption, contentWidth)...)
+	}
+	blocks = appendWithGap(blocks, figureGap, []block{c.layOutFanChart(*section.Forecast, commodity)})
+	return appendWithGap(blocks, figureGap, c.layOutTable(buildHorizonTable(*section.Forecast, commodity), contentWidth))
 }
 
 func (c *canvas) layOutCommodityHeading(forecast *oapi.Forecast, commodity oapi.Commodity) []block {
-	const titleWidth, itemGap = 280, 4
-	title := slices.Concat(
-		c.layOutText(commodity.Name, styleHeading, titleWidth),
-		c.layOutText(commodity.Benchmark, styleCaption, titleWidth),
-	)
-	if forecast == nil {
-		return title
+	layOutTitle := func(width float64) []block {
+		return slices.Concat(c.layOutText(commodity.Name, styleMetric, width), c.layOutText(commodity.Benchmark, styleCaption, width))
 	}
-	price := block{height: styleHeading.lineHeight + styleCaption.lineHeight, draw: func(x, y float64) {
-		centerY, captionY := y+styleHeading.lineHeight/2, y+styleHeading.lineHeight+styleCaption.lineHeight/2
-		rightX := x + contentWidth
-		rightX -= columnGap + max(
-			c.drawPill(format.English.FormatSignedPercent(forecast.PathChangePct), selectTone(forecast.PathChangePct), rightX, centerY),
-			c.drawText("in 4 weeks", styleCaption, rightX-itemGap, captionY, alignRight),
-		)
-		c.drawText("Last price, "+format.ShortDate(forecast.LastPriceDate), styleCaption, rightX, captionY, alignRight)
-		unitCenterY := centerY + (styleHeading.size-styleCaption.size)*capHeightRatio/2
-		rightX -= itemGap + c.drawText(format.PriceUnit(commodity.Currency, commodity.Unit), styleCaption, rightX, unitCenterY, alignRight)
-		c.drawText(format.English.FormatPrice(forecast.LastPrice, commodity), styleHeading, rightX, centerY, alignRight)
-	}}
-	return joinColumns(price, title)
+	if forecast == nil {
+		return layOutTitle(contentWidth)
+	}
+	price, unit := format.English.FormatPrice(forecast.LastPrice, commodity), " "+format.PriceUnit(commodity.Currency, commodity.Unit)
+	priceCaption := "Last price, " + format.ShortDate(forecast.LastPriceDate)
+	change, changeTone := format.English.FormatSignedPercent(forecast.PathChangePct), selectTone(forecast.PathChangePct)
+	priceRight := contentWidth - c.measurePill(change, changeTone) - columnGap
+	priceWidth := max(c.measureText(price, styleMetric)+c.measureText(unit, styleCaption), c.measureText(priceCaption, styleCaption))
+
+	title := layOutTitle(priceRight - priceWidth - columnGap)
+	return decorateFirstBlock(title, styleMetric.lineHeight+styleCaption.lineHeight, func(x, y float64) {
+		centerY, captionY := y+styleMetric.lineHeight/2, y+styleMetric.lineHeight+styleCaption.lineHeight/2
+		// The unit shares the baseline of the price.
+		unitCenterY := centerY + (styleMetric.size-styleCaption.size)*capHeightRatio/2
+		unitLeft := x + priceRight - c.measureText(unit, styleCaption)
+		c.drawText(price, styleMetric, unitLeft, centerY, alignRight)
+		c.drawText(unit, styleCaption, unitLeft, unitCenterY, alignLeft)
+		c.drawText(priceCaption, styleCaption, x+priceRight, captionY, alignRight)
+		c.drawPill(change, changeTone, x+contentWidth, centerY)
+		c.drawText("in 4 weeks", styleCaption, x+contentWidth-c.measurePill(change, changeTone)/2, captionY, alignCenter)
+	})
 }
 
+// layOutDrivers draws each contribution from the center of a track from −1 to 1.
 func (c *canvas) layOutDrivers(drivers []oapi.Driver) []block {
-	const titleTop, driverGap, arrowWidth, valueWidth = 11, 6, 12, 32
-	if len(drivers) == 0 {
-		return nil
-	}
-	blocks := keepWithNext(newSpacer(titleTop), c.layOutText("Drivers", styleTable.withFont(fontBold), driversWidth))
+	const driverGap, arrowWidth, valueWidth, halfTrackWidth, barHeight = 4, 16, 44, 110, 7.0
+	const trackCenter = contentWidth - valueWidth - halfTrackWidth
+	var blocks []block
 	for _, driver := range drivers {
 		driverTone := toneUp
 		if driver.Direction == oapi.DirectionDown {
 			driverTone = toneDown
 		}
-		figures := block{height: styleTable.lineHeight, draw: func(x, y float64) {
-			centerY, style := y+styleTable.lineHeight/2, styleTable.withFont(fontSemiBold)
+		name := indentBlocks(c.layOutText(driver.Name, styleBody, trackCenter-halfTrackWidth-columnGap-arrowWidth), arrowWidth)
+		blocks = appendWithGap(blocks, driverGap, decorateFirstBlock(name, styleBody.lineHeight, func(x, y float64) {
+			centerY, zeroX, style := y+styleBody.lineHeight/2, x+trackCenter, styleBody.withFont(fontSemiBold)
+			barTop, barLength := centerY-barHeight/2, halfTrackWidth*driver.Contribution
+			c.fillRectangle(zeroX-halfTrackWidth, barTop, 2*halfTrackWidth, barHeight, barHeight, colorTint)
+			c.fillRectangle(zeroX+min(barLength, 0), barTop, math.Abs(barLength), barHeight, barHeight, driverTone.foreground)
 			c.drawText(driverTone.arrow, style.withColor(driverTone.foreground), x, centerY, alignLeft)
-			c.drawText(format.English.FormatSignedNumber(driver.Contribution, 2), style, x+driversWidth, centerY, alignRight)
-		}}
-		name := indentBlocks(c.layOutText(driver.Name, styleTable, driversWidth-arrowWidth-valueWidth), arrowWidth)
-		blocks = appendWithGap(blocks, driverGap, keepTogether(joinColumns(figures, name), c.layOutDriverBar(driver.Contribution, driverTone)))
+			c.drawText(format.English.FormatSignedNumber(driver.Contribution, 2), style, x+contentWidth, centerY, alignRight)
+		}))
 	}
 	return blocks
-}
-
-// layOutDriverBar draws contribution from the center of a track from −1 to 1.
-func (c *canvas) layOutDriverBar(contribution float64, barTone tone) []block {
-	const barTop, barHeight, halfWidth = 2.5, 5, driversWidth / 2
-	return []block{{height: barTop + barHeight, draw: func(x, y float64) {
-		c.fillRectangle(x, y+barTop, driversWidth, barHeight, barHeight, colorTint)
-		c.fillRectangle(x+halfWidth*(1+min(contribution, 0)), y+barTop, halfWidth*math.Abs(contribution), barHeight, barHeight, barTone.foreground)
-	}}}
 }
 
 func buildHorizonTable(forecast oapi.Forecast, commodity oapi.Commodity) table {
@@ -112,5 +122,5 @@ func newRangeCell(low, high float64, commodity oapi.Commodity) cell {
 
 func newChangeCell(changePct float64) cell {
 	changeTone := selectTone(changePct)
-	return newCell(changeTone.arrow+" "+format.English.FormatSignedPercent(changePct), styleTable.withFont(fontSemiBold).withColor(changeTone.foreground))
+	return newCell(changeTone.prependArrow(format.English.FormatSignedPercent(changePct)), styleTable.withFont(fontSemiBold).withColor(changeTone.foreground))
 }

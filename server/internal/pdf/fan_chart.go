@@ -9,9 +9,8 @@ import (
 )
 
 const (
-	chartWidth   = 324.0
-	chartHeight  = 178.0
-	chartPadding = 12.0
+	chartHeight  = 236.0
+	chartPadding = 16.0
 
 	historyWeekCount = 26
 	// The history line is interrupted between observations that are further apart.
@@ -19,8 +18,8 @@ const (
 
 	outerBandOpacity = 0.16
 	innerBandOpacity = 0.26
-	historyLineWidth = 1.1
-	medianLineWidth  = 1.7
+	historyLineWidth = 1.3
+	medianLineWidth  = 2.0
 )
 
 // fanSeries holds the lines of a fan chart. All quantile lines start at lastPrice.
@@ -110,13 +109,13 @@ func (p plot) formatTick(value float64) string {
 }
 
 func (c *canvas) layOutFanChart(forecast oapi.Forecast, commodity oapi.Commodity) block {
-	const cornerRadius, titleCenterY, plotTop, plotBottom, legendCenterY = 10, 17, 34, chartHeight - 41, chartHeight - 14
+	const cornerRadius, titleCenterY, plotTop, plotBottom, legendCenterY = 12, 21, 42, chartHeight - 48, chartHeight - 18
 	return block{height: chartHeight, draw: func(x, y float64) {
 		c.SetDrawColor(colorBorder.toRGB())
 		c.SetLineWidth(hairlineWidth)
-		c.RoundedRect(x, y, chartWidth, chartHeight, cornerRadius, "1234", "D")
-		left, right := x+chartPadding, x+chartWidth-chartPadding
-		c.drawText("Forecast of "+format.Date(forecast.AsOfDate), styleTable.withFont(fontBold), left, y+titleCenterY, alignLeft)
+		c.RoundedRect(x, y, contentWidth, chartHeight, cornerRadius, "1234", "D")
+		left, right := x+chartPadding, x+contentWidth-chartPadding
+		c.drawText("As of "+format.Date(forecast.AsOfDate), styleTable.withFont(fontBold), left, y+titleCenterY, alignLeft)
 		c.drawText(format.PriceUnit(commodity.Currency, commodity.Unit), styleAxis, right, y+titleCenterY, alignRight)
 
 		series := buildFanSeries(forecast)
@@ -125,6 +124,9 @@ func (c *canvas) layOutFanChart(forecast oapi.Forecast, commodity oapi.Commodity
 		area.left, area.top, area.right, area.bottom = left, y+plotTop, right-labelWidth-chartPadding/2, y+plotBottom
 		c.drawAxes(area, right)
 		c.drawFan(area, series)
+		for _, horizon := range forecast.HorizonPoints {
+			c.drawMarker(point{X: area.scaleDate(horizon.Date), Y: area.scaleValue(horizon.P50)}, colorPrimary)
+		}
 		c.drawLegend(left, y+legendCenterY)
 	}}
 }
@@ -143,7 +145,6 @@ func (c *canvas) drawAxes(area plot, labelRightX float64) {
 }
 
 func (c *canvas) drawFan(area plot, series fanSeries) {
-	const markerRadius, markerBorderWidth = 2.2, 1
 	c.fillBand(area.scalePrices(series.p10), area.scalePrices(series.p90), outerBandOpacity)
 	c.fillBand(area.scalePrices(series.p25), area.scalePrices(series.p75), innerBandOpacity)
 
@@ -156,17 +157,22 @@ func (c *canvas) drawFan(area plot, series fanSeries) {
 		c.strokePolyline(area.scalePrices(segment), historyLineWidth, colorText)
 	}
 	c.strokePolyline(median, medianLineWidth, colorPrimary)
-	c.fillCircle(median[0], markerRadius+markerBorderWidth, colorSurface)
-	c.fillCircle(median[0], markerRadius, colorText)
+	c.drawMarker(median[0], colorText)
+}
+
+func (c *canvas) drawMarker(center point, fill color) {
+	const radius, borderWidth = 2.5, 1
+	c.fillCircle(center, radius+borderWidth, colorSurface)
+	c.fillCircle(center, radius, fill)
 }
 
 func (c *canvas) fillBand(lowerEdge, upperEdge []point, opacity float64) {
 	outline := slices.Clone(upperEdge)
 	slices.Reverse(outline)
-	c.SetAlpha(opacity, "")
+	c.setOpacity(opacity)
 	c.SetFillColor(colorPrimary.toRGB())
 	c.Polygon(append(outline, lowerEdge...), "F")
-	c.SetAlpha(1, "")
+	c.setOpacity(1)
 }
 
 func (c *canvas) drawLegend(x, centerY float64) {

@@ -2,17 +2,22 @@ package pdf
 
 import "slices"
 
-// maxGroupHeight is the tallest group of blocks that moves to the next page as a
-// whole. It bounds the blank space at the bottom of a page.
-const maxGroupHeight = 360.0
+const (
+	// maxGroupHeight is the tallest group of blocks that moves to the next page
+	// as a whole. It bounds the blank space at the bottom of a page.
+	maxGroupHeight = 420.0
+	// minSplitHeight is the shortest first part of a taller group.
+	minSplitHeight = 100.0
+)
 
 // block is an unbreakable horizontal slice of the content, such as a text line.
 type block struct {
 	height float64
 	// draw receives the top left corner. It is nil for a spacer, which is
-	// omitted at the top of a page.
+	// omitted at a page break.
 	draw         func(x, y float64)
 	keepWithNext bool
+	startsPage   bool
 	// continuationHeader precedes the block if the block starts a page.
 	continuationHeader []block
 }
@@ -50,11 +55,14 @@ func keepWithNext(parts ...[]block) []block {
 	return blocks
 }
 
-// keepTogether concatenates parts and keeps them on one page.
+// keepTogether concatenates parts and keeps them on one page, unless they exceed
+// maxGroupHeight.
 func keepTogether(parts ...[]block) []block {
-	blocks := keepWithNext(parts...)
-	if len(blocks) > 0 {
-		blocks[len(blocks)-1].keepWithNext = false
+	blocks := slices.Concat(parts...)
+	if sumHeights(blocks) <= maxGroupHeight {
+		for index := range blocks {
+			blocks[index].keepWithNext = index < len(blocks)-1
+		}
 	}
 	return blocks
 }
@@ -70,7 +78,9 @@ func appendWithGap(blocks []block, gap float64, added []block) []block {
 func indentBlocks(blocks []block, indent float64) []block {
 	indented := slices.Clone(blocks)
 	for index, original := range blocks {
-		indented[index].draw = func(x, y float64) { original.drawAt(x+indent, y) }
+		if original.draw != nil {
+			indented[index].draw = func(x, y float64) { original.draw(x+indent, y) }
+		}
 		indented[index].continuationHeader = indentBlocks(original.continuationHeader, indent)
 	}
 	return indented
@@ -86,22 +96,13 @@ func addUnderlay(original block, drawUnderlay func(x, y float64)) block {
 	return combined
 }
 
-// joinColumns draws beside left as many of the indented right blocks as its
-// height needs. The remaining ones follow, so that a page can break between them.
-func joinColumns(left block, right []block) []block {
-	besideCount := 0
-	for besideCount < len(right) && sumHeights(right[:besideCount]) < left.height {
-		besideCount++
+// decorateFirstBlock pads blocks to minHeight and adds drawUnderlay to the first.
+func decorateFirstBlock(blocks []block, minHeight float64, drawUnderlay func(x, y float64)) []block {
+	if missingHeight := minHeight - sumHeights(blocks); missingHeight > 0 {
+		blocks = append(blocks, newSpacer(missingHeight)...)
 	}
-	joined := block{
-		height:       max(left.height, sumHeights(right[:besideCount])),
-		keepWithNext: besideCount > 0 && right[besideCount-1].keepWithNext,
-		draw: func(x, y float64) {
-			left.drawAt(x, y)
-			drawBlocks(right[:besideCount], x, y)
-		},
-	}
-	return append([]block{joined}, right[besideCount:]...)
+	blocks[0] = addUnderlay(blocks[0], drawUnderlay)
+	return blocks
 }
 
 // paginateBlocks distributes blocks over pages with the given content heights.
@@ -114,28 +115,29 @@ func paginateBlocks(blocks []block, firstPageHeight, otherPageHeight float64) []
 		if isGroupStart := index == 0 || !blocks[index-1].keepWithNext; isGroupStart {
 			requiredHeight = max(requiredHeight, measureGroup(blocks[index:]))
 		}
-		if requiredHeight > freeHeight && len(page) > 0 {
+		if isSpacer := current.draw == nil; isSpacer && (len(page) == 0 || current.height > freeHeight) {
+			continue
+		}
+		if (current.startsPage || requiredHeight > freeHeight) && len(page) > 0 {
 			pages = append(pages, page)
 			page = slices.Clone(current.continuationHeader)
 			freeHeight = otherPageHeight - sumHeights(page)
 		}
-		if current.draw != nil || len(page) > 0 {
-			page = append(page, current)
-			freeHeight -= current.height
-		}
+		page = append(page, current)
+		freeHeight -= current.height
 	}
-	if len(page) > 0 {
-		pages = append(pages, page)
-	}
-	return pages
+	return append(pages, page)
 }
 
-// measureGroup returns the height of the leading group, at most maxGroupHeight.
+// measureGroup returns the free height that the leading group needs to start on a page.
 func measureGroup(blocks []block) (height float64) {
 	for _, block := range blocks {
 		if height += block.height; !block.keepWithNext {
 			break
 		}
 	}
-	return min(height, maxGroupHeight)
+	if height > maxGroupHeight {
+		return minSplitHeight
+	}
+	return height
 }

@@ -44,7 +44,8 @@ func (m markdownLayout) layOutChildren(parent ast.Node, width, gap float64) []bl
 	var blocks []block
 	for child := parent.FirstChild(); child != nil; child = child.NextSibling() {
 		gapBefore := gap
-		if child.Kind() == ast.KindHeading || child.Kind() == extensionast.KindTable {
+		if child.Kind() == ast.KindHeading || child.Kind() == extensionast.KindTable ||
+			child.PreviousSibling() != nil && child.PreviousSibling().Kind() == extensionast.KindTable {
 			gapBefore = 1.5 * paragraphGap
 		}
 		blocks = appendWithGap(blocks, gapBefore, m.layOutNode(child, width))
@@ -94,10 +95,7 @@ func (m markdownLayout) layOutList(list *ast.List, width float64) []block {
 	var blocks []block
 	for itemIndex, item := 0, list.FirstChild(); item != nil; itemIndex, item = itemIndex+1, item.NextSibling() {
 		itemBlocks := indentBlocks(m.layOutChildren(item, width-indent, listItemGap), indent)
-		if len(itemBlocks) == 0 {
-			itemBlocks = newSpacer(styleBody.lineHeight)
-		}
-		itemBlocks[0] = addUnderlay(itemBlocks[0], func(x, y float64) {
+		itemBlocks = decorateFirstBlock(itemBlocks, styleBody.lineHeight, func(x, y float64) {
 			m.drawText(formatListMarker(list, itemIndex), markerStyle, x+indent-listMarkerGap, y+styleBody.lineHeight/2, alignRight)
 		})
 		blocks = appendWithGap(blocks, listItemGap, itemBlocks)

@@ -73,7 +73,7 @@ func (c *canvas) drawLogo(x, y, size float64) {
 	const viewBoxSize = 96
 	c.SetFillColor(colorLogo.toRGB())
 	for _, stalk := range []struct{ angle, opacity float64 }{{-44, 0.6}, {44, 0.6}, {-22, 0.8}, {22, 0.8}, {0, 1}} {
-		c.SetAlpha(stalk.opacity, "")
+		c.setOpacity(stalk.opacity)
 		c.TransformBegin()
 		c.TransformTranslate(x, y)
 		c.TransformScaleXY(100*size/viewBoxSize, 0, 0)

@@ -106,7 +106,16 @@ func (c *canvas) layOutChapter(title string, body []block) []block {
 		return nil
 	}
 	heading := keepWithNext(c.layOutBookmark(title), c.layOutText(title, styleHeading, contentWidth), newSpacer(paragraphGap))
-	return slices.Concat(newSpacer(sectionGap), heading, body)
+	return slices.Concat(newSpacer(sectionGap), heading, c.addContinuationLabel(title, body))
+}
+
+// addContinuationLabel names title at the top of every further page of body.
+func (c *canvas) addContinuationLabel(title string, body []block) []block {
+	label := slices.Concat(c.layOutText(title+", continued", styleLabel, contentWidth), newSpacer(paragraphGap))
+	for index := range body {
+		body[index].continuationHeader = slices.Concat(label, body[index].continuationHeader)
+	}
+	return body
 }
 
 func (c *canvas) layOutBookmark(title string) []block {

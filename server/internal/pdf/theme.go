@@ -47,6 +47,8 @@ var (
 	toneNeutral = tone{foreground: colorTextSecondary, background: colorTint, arrow: "→"}
 )
 
+func (t tone) prependArrow(label string) string { return t.arrow + " " + label }
+
 func selectTone(change float64) tone {
 	switch {
 	case change > 0:
@@ -69,13 +71,14 @@ type textStyle struct {
 
 var (
 	styleTitle      = textStyle{font: fontBold, size: 32, lineHeight: 38, color: colorOnHeader}
+	styleMetric     = textStyle{font: fontBold, size: 22, lineHeight: 28, color: colorText}
 	styleHeading    = textStyle{font: fontBold, size: 16, lineHeight: 21, color: colorText}
-	styleSubheading = textStyle{font: fontBold, size: 11, lineHeight: 16, color: colorText}
-	styleBody       = textStyle{font: fontRegular, size: 9.5, lineHeight: 14.5, color: colorText}
-	styleTable      = textStyle{font: fontRegular, size: 8.5, lineHeight: 12, color: colorText}
-	styleLabel      = textStyle{font: fontSemiBold, size: 8, lineHeight: 12, color: colorTextSecondary}
-	styleCaption    = textStyle{font: fontRegular, size: 8, lineHeight: 12, color: colorTextSecondary}
-	styleAxis       = textStyle{font: fontRegular, size: 7, lineHeight: 10, color: colorTextSecondary}
+	styleSubheading = textStyle{font: fontBold, size: 12, lineHeight: 17, color: colorText}
+	styleBody       = textStyle{font: fontRegular, size: 10, lineHeight: 15, color: colorText}
+	styleTable      = textStyle{font: fontRegular, size: 9, lineHeight: 12.5, color: colorText}
+	styleLabel      = textStyle{font: fontSemiBold, size: 8.5, lineHeight: 12.5, color: colorTextSecondary}
+	styleCaption    = textStyle{font: fontRegular, size: 8.5, lineHeight: 12.5, color: colorTextSecondary}
+	styleAxis       = textStyle{font: fontRegular, size: 8, lineHeight: 11, color: colorTextSecondary}
 )
 
 func (s textStyle) withColor(textColor color) textStyle {

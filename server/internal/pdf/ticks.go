@@ -8,8 +8,8 @@ import (
 )
 
 const (
-	maxValueIntervalCount = 5
-	maxMonthTickCount     = 7
+	maxValueIntervalCount = 6
+	maxMonthTickCount     = 8
 	// minRelativeRange gives a constant series an axis.
 	minRelativeRange = 0.01
 )
@@ -25,11 +25,11 @@ func computeValueTicks(low, high float64) (ticks []float64, decimalCount int) {
 	for _, factor := range []float64{1, 2, 5, 10, 20} {
 		step = factor * math.Pow10(exponent)
 		decimalCount = max(0, -exponent-int(math.Log10(factor)))
-		if math.Ceil(high/step)-math.Floor(low/step) <= maxValueIntervalCount+1 {
+		if math.Ceil(high/step)-math.Floor(low/step) <= maxValueIntervalCount {
 			break
 		}
 	}
-	for index := range maxValueIntervalCount + 2 {
+	for index := range maxValueIntervalCount + 1 {
 		tick := (math.Floor(low/step) + float64(index)) * step
 		if ticks = append(ticks, tick); tick >= high {
 			break
