@@ -3,8 +3,10 @@ import { listenOnLoopback } from '../../dev/environment/network.js';
 import { createStubApi } from '../../dev/stub-server/createStubApi.js';
 import { createStubServer } from '../../dev/stub-server/createStubServer.js';
 
-// Chromium itself logs every 4xx response and refused connection.
-const BROWSER_NETWORK_MESSAGE = /^Failed to load resource/;
+// Chromium itself logs every 4xx response and refused connection, and
+// react-native-web reports that a browser has no native animation driver.
+const BROWSER_ONLY_MESSAGE =
+  /^(Failed to load resource|Animated: `useNativeDriver` is not supported)/;
 
 export const test = baseTest.extend({
   /** Fails the test on any console warning, console error or uncaught error. */
@@ -14,7 +16,7 @@ export const test = baseTest.extend({
     page.on('console', message => {
       if (
         ['warning', 'error'].includes(message.type()) &&
-        !BROWSER_NETWORK_MESSAGE.test(message.text())
+        !BROWSER_ONLY_MESSAGE.test(message.text())
       ) {
         messages.push(message.text());
       }
