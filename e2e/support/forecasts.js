@@ -4,7 +4,9 @@ import { expect } from '@playwright/test';
 const HEADING_SCROLL_MARGIN = '148px';
 
 export const openForecast = async (page, commodityName) => {
-  await page.getByRole('button', { name: new RegExp(`^${commodityName},`) }).click();
+  await page
+    .getByRole('button', { name: new RegExp(`^${commodityName},`) })
+    .click();
   await expect(page.getByTestId('fan-chart')).toBeVisible();
 };
 

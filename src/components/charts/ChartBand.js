@@ -55,7 +55,7 @@ const ChartBand = ({ band, layout: { getX, getY } }) => {
           />
         </LinearGradient>
       </Defs>
-      {splitIntoSegments(band.points, { spansGaps: true }).map(renderSegment)}
+      {splitIntoSegments(band.points, band).map(renderSegment)}
     </G>
   );
 };

@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import {
   getToneColors,
   maxFontScales,
@@ -13,8 +14,6 @@ import Icon from '../Icon';
 
 const BAR_HEIGHT = 8;
 const VALUE_CHARACTER_WIDTH = 8.4;
-/** Above this text scale the bar moves below its label. */
-const MAX_INLINE_FONT_SCALE = 1.3;
 const DIRECTION_ICONS = {
   up: 'arrow-up',
   down: 'arrow-down',
@@ -41,7 +40,7 @@ const DivergingBars = ({
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const { fontScale } = useWindowDimensions();
-  const isStacked = fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const fullMagnitude =
     (maxMagnitude ?? Math.max(...items.map(({ value }) => Math.abs(value)))) ||
     1;
@@ -92,6 +91,7 @@ const DivergingBars = ({
               <View style={[styles.row, !isStacked && styles.inlineMeasure]}>
                 <View style={styles.track}>
                   <View
+                    testID="bar-fill"
                     style={[
                       styles.bar,
                       isSigned && styles[direction],

@@ -32,6 +32,7 @@ import { applyBandStyles, applyLineStyles } from './seriesStyles';
  * @property {string} id
  * @property {string} label
  * @property {{date: string, low: number | null, high: number | null, isAnchor?: boolean}[]} points
+ * @property {boolean} [spansGaps] True by default.
  */
 
 const NO_BANDS = [];

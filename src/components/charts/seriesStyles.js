@@ -43,6 +43,7 @@ export const applyLineStyles = (lines, colors) =>
 /** `bands` is ordered widest first. `stackedOpacity` is what the overlap shows. */
 export const applyBandStyles = (bands, colors) =>
   bands.map((band, index) => ({
+    spansGaps: true,
     ...band,
     isBand: true,
     color: colors.primary,

@@ -1,1 +1,233 @@
-export default {};
+export default {
+  horizon: 'Forecast horizon',
+  assessments: { bullish: 'Bullish', bearish: 'Bearish', neutral: 'Neutral' },
+  categories: {
+    all: 'All',
+    grains: 'Grains',
+    oilseeds: 'Oilseeds',
+    dairy: 'Dairy',
+    meat: 'Meat',
+    softs: 'Softs',
+  },
+  sortOrders: {
+    category: 'Category',
+    name: 'Name',
+    rise: 'Change, biggest rise first',
+    fall: 'Change, biggest fall first',
+    updated: 'Update time, newest first',
+  },
+  list: {
+    subject: 'your forecasts',
+    subtitle_one: '{{count}} market · {{riseCount}} forecast to rise',
+    subtitle_other: '{{count}} markets · {{riseCount}} forecast to rise',
+    sections: { favourites: 'Favourites', markets: 'Markets' },
+    columns: 'Last price · 4-week forecast',
+    rowDescription:
+      '{{name}}, {{price}} {{unit}}, forecast {{change}} in 4 weeks, updated {{time}}',
+    stale: '{{count}} days old',
+    search: 'Search',
+    searchField: 'Search markets',
+    closeSearch: 'Close search',
+    sort: 'Sort',
+    sortTitle: 'Sort by',
+    missing_one: '{{count}} of your markets has no forecast right now.',
+    missing_other: '{{count}} of your markets have no forecast right now.',
+    showMissing: 'Which?',
+    missingNames: 'Waiting for your provider’s forecast: {{names}}.',
+    empty: {
+      title: 'No forecasts yet',
+      message:
+        'They appear here as soon as your provider publishes them. Pull down to check again.',
+    },
+    noMatch: {
+      title: 'No matching forecast',
+      message:
+        'Try another name. You only see the markets included in your access.',
+      action: 'Clear search',
+    },
+  },
+  detail: {
+    title: 'Forecast',
+    subject: 'this forecast',
+    lastPrice: 'Last price, {{date}}',
+    pathChange: 'Forecast, 4 weeks',
+    horizonChange: 'Median {{change}} by {{date}}',
+    updated: 'Updated {{time}}',
+    stale: 'This forecast is {{count}} days old. Prices may have moved since.',
+    addFavourite: 'Add to favourites',
+    removeFavourite: 'Remove from favourites',
+    drivers: 'Drivers',
+    upcomingDates: 'Upcoming dates',
+    latestNews: 'Latest news',
+    moreNews: 'More news',
+    noForecast: {
+      title: 'No forecast yet',
+      message:
+        'It appears here as soon as your provider publishes one. Pull down to check again.',
+    },
+  },
+  superseded: {
+    subtitle: 'Superseded · {{date}}',
+    price: 'Price on {{date}}',
+    notice: 'Superseded. This is the forecast of {{date}}.',
+    openLatest: 'See latest',
+    outcomes: 'What happened',
+    actual: 'Actual',
+  },
+  tools: { reaction: 'Reaction Lab', seasonal: 'Seasonal', ask: 'Ask' },
+  revision: {
+    title: 'Since the last forecast',
+    medianFor: 'Median for',
+    change: 'Change',
+    noCommonDates:
+      'The previous forecast has no dates in common with this one.',
+    changedDrivers: 'Drivers that changed',
+    sameDrivers: 'No driver changed.',
+    driverChange: {
+      added: 'New, {{current}}',
+      removed: 'Dropped, was {{previous}}',
+      changed: '{{previous}} → {{current}}',
+    },
+    analystNote: 'Analyst’s note',
+    showPreviousMedian: 'Previous median on chart',
+    openPrevious: 'Open the forecast of {{date}}',
+    first: {
+      title: 'First forecast',
+      message:
+        'There is no earlier forecast to compare with. From the next one on, you’ll see here what changed.',
+    },
+  },
+  budget: {
+    title: 'Your budget price',
+    field: 'Budget price in {{unit}}',
+    placeholder: 'Price',
+    prompt: 'Enter it to see the chance of the price being above it.',
+    unsaved: 'Save to see the chance of the price being above it.',
+    outdated: 'Refresh to see the chance for this forecast.',
+    chance: {
+      about: 'About {{pct}}%',
+      over: 'Over {{pct}}%',
+      under: 'Under {{pct}}%',
+    },
+    chanceCaption: 'chance above it on {{date}}',
+    outsideBands: {
+      over: 'Your budget is below the whole P10–P90 range on that date.',
+      under: 'Your budget is above the whole P10–P90 range on that date.',
+    },
+    invalid: 'Enter a price above zero, such as {{example}}.',
+    tooHigh: 'That price is too high. Enter one such as {{example}}.',
+    saveFailed: 'Not saved. {{reason}}',
+    remove: 'Remove budget price',
+    removalFailed: 'Not removed. {{reason}}',
+    removal: {
+      title: 'Remove your budget price?',
+      message: 'Its line and its chance will no longer show on this forecast.',
+      confirm: 'Remove',
+    },
+    outlier: {
+      title: 'Save {{price}} {{unit}}?',
+      high: 'That is more than double the last price of {{lastPrice}} {{unit}}.',
+      low: 'That is less than half the last price of {{lastPrice}} {{unit}}.',
+      confirm: 'Save it',
+    },
+  },
+  trackRecord: {
+    title: 'Track record',
+    subject: 'the track record',
+    open: 'See past forecasts',
+    scope_one: '{{count}} forecast, {{horizon}} ahead',
+    scope_other: '{{count}} forecasts, {{horizon}} ahead',
+    summaryTitle: 'Results',
+    coverage: '{{insideCount}} of {{outcomeCount}}',
+    outerCoverage: 'ended inside P10–P90',
+    outerCoverageDetail: 'inside P10–P90\n8 in 10 expected',
+    innerCoverageDetail: 'inside P25–P75\n5 in 10 expected',
+    error: '{{error}} off',
+    errorDetail: 'the median,\non average',
+    naiveError: 'no-change guess: {{error}}',
+    naiveErrorDetail: 'a no-change guess,\non average',
+    worseThanNaive:
+      'At this horizon, assuming no change would have been closer than the median.',
+    backfilled_one:
+      '{{count}} forecast was back-filled: published over 7 days after its date.',
+    backfilled_other:
+      '{{count}} forecasts were back-filled: published over 7 days after their date.',
+    withdrawn_one: '{{count}} withdrawn forecast is not counted.',
+    withdrawn_other: '{{count}} withdrawn forecasts are not counted.',
+    noCaveats: 'No forecast was withdrawn or back-filled.',
+    tooFew: {
+      title: 'Too few outcomes to judge',
+      message_one:
+        'So far {{count}} forecast has reached its date. It takes {{minCount}} for a fair picture.',
+      message_other:
+        'So far {{count}} forecasts have reached their date. It takes {{minCount}} for a fair picture.',
+    },
+    chartTitle: 'Forecast against actual',
+    pastMedian: 'Past median',
+    chartSummary:
+      '{{name}} prices against the medians forecast {{horizon}} earlier: {{insideCount}} of {{outcomeCount}} ended inside P10–P90.',
+    listTitle: 'Past forecasts',
+    listColumns: 'Actual price against P10–P90',
+    outcome: 'Median {{median}} · actual {{actual}}',
+    inside: 'Inside',
+    outside: 'Outside',
+    empty: {
+      title: 'No track record yet',
+      message:
+        'It starts when the first forecast reaches its date. Check back in a few weeks.',
+    },
+  },
+  quantiles: {
+    open: 'Table',
+    title: 'Week by week',
+    description: '{{name}} in {{unit}}, forecast of {{date}}.',
+    columns: {
+      date: 'Date',
+      p10: 'P10',
+      p25: 'P25',
+      p50: 'Median',
+      p75: 'P75',
+      p90: 'P90',
+    },
+    share: 'Share as CSV',
+    shareFailed: 'We couldn’t share the file. Try again.',
+    csv: {
+      title: '{{name}} price forecast',
+      benchmark: 'Benchmark: {{benchmark}}',
+      unit: 'Unit: {{unit}}',
+      date: 'Forecast date: {{date}}',
+      supersededDate: 'Forecast date: {{date}} (superseded)',
+    },
+  },
+  guide: {
+    title: 'How to read this chart',
+    history: {
+      title: 'History',
+      text: 'What the price has done so far. The dot is the last price, where the forecast starts.',
+    },
+    median: {
+      title: 'Median',
+      text: 'The middle of the forecast. The price is as likely to be above this line as below it.',
+    },
+    innerBand: {
+      title: 'P25–P75',
+      text: '5 times in 10 the price on that date lands in the stronger band.',
+    },
+    outerBand: {
+      title: 'P10–P90',
+      text: '8 times in 10 the price on that date lands in the pale band. Once in 10 it is above, and once in 10 below. The wider the band, the less certain the forecast.',
+    },
+    drivers: {
+      title: 'Driver bars',
+      text: 'A bar to the right pushes the price up, a bar to the left pulls it down. Its length shows how strongly, from −1 to +1. It is a score, not a percentage.',
+    },
+    budget: {
+      title: 'Your budget price',
+      text: 'The dashed gold line. Its chance is for that one date: the price may cross the line before then.',
+    },
+    crosshair: {
+      title: 'Read any week',
+      text: 'Drag sideways across the chart, or tap it, to see the figures for a date.',
+    },
+  },
+};

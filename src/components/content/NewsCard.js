@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDateTime, formatTime } from '../../format';
+import { spacing } from '../../theme';
+import AppText from '../AppText';
+import Card from '../Card';
+import Tag from '../Tag';
+import CommodityTags from './CommodityTags';
+
+export const ASSESSMENT_STYLES = {
+  bullish: { tone: 'up', icon: 'trending-up' },
+  bearish: { tone: 'down', icon: 'trending-down' },
+  neutral: { tone: 'neutral', icon: 'trending-neutral' },
+};
+
+/** A news `item` that opens its article. Below a day heading, set `showsDate` to false. */
+const NewsCard = ({ item, showsDate = true }) => {
+  const { t } = useTranslation('forecasts');
+  const navigation = useNavigation();
+  const time = showsDate
+    ? formatDateTime(item.publishedAt)
+    : formatTime(item.publishedAt);
+
+  return (
+    <Card
+      role="link"
+      testID="news-card"
+      onPress={() =>
+        navigation.navigate('Article', { url: item.url, title: item.headline })
+      }
+      style={styles.card}
+    >
+      <View style={styles.heading}>
+        <AppText variant="caption" color="textSecondary" style={styles.source}>
+          {`${item.source} · ${time}`}
+        </AppText>
+        <Tag
+          label={t(`assessments.${item.assessment}`)}
+          {...ASSESSMENT_STYLES[item.assessment]}
+        />
+      </View>
+      <AppText variant="bodyStrong" style={styles.headline}>
+        {item.headline}
+      </AppText>
+      <AppText variant="bodySmall" color="textSecondary">
+        {item.rationale}
+      </AppText>
+      <CommodityTags commodityCodes={item.commodityCodes} style={styles.tags} />
+    </Card>
+  );
+};
+
+export default memo(NewsCard);
+
+const styles = StyleSheet.create({
+  card: { gap: 6 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  source: { flex: 1 },
+  headline: { fontSize: 16, lineHeight: 22 },
+  tags: { marginTop: 2 },
+});

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import { formatRecentDate } from '../../../format';
+import { sizes } from '../../../theme';
+import Metric from '../Metric';
+
+/** The chance of a price above the budget or, without a `probability`, the `placeholder` text. */
+const BudgetChance = ({ probability, placeholder }) => {
+  const { t } = useTranslation('forecasts');
+  return (
+    <View aria-live="polite" style={styles.container}>
+      {probability ? (
+        <Metric
+          value={t(`budget.chance.${probability.qualifier}`, {
+            pct: probability.probabilityAbovePct,
+          })}
+          caption={t('budget.chanceCaption', {
+            date: formatRecentDate(probability.date),
+          })}
+        />
+      ) : (
+        <AppText variant="caption" color="textSecondary">
+          {placeholder}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+export default BudgetChance;
+
+const styles = StyleSheet.create({
+  container: { minHeight: sizes.control, justifyContent: 'center' },
+});

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import AppText from '../../../components/AppText';
+import BottomSheet from '../../../components/BottomSheet';
+import DataTable from '../../../components/DataTable';
+import Disclaimer from '../../../components/Disclaimer';
+import { formatDate, formatPrice, formatPriceUnit } from '../../../format';
+import { listQuantileRows, QUANTILES } from './quantileTable';
+import ShareCsvButton from './ShareCsvButton';
+
+const MIN_COLUMN_WIDTH = 53;
+
+const QuantileTable = ({ commodity, forecast }) => {
+  const { t } = useTranslation('forecasts');
+  return (
+    <DataTable
+      minColumnWidth={MIN_COLUMN_WIDTH}
+      columns={['date', ...QUANTILES].map(column => ({
+        title: t(`quantiles.columns.${column}`),
+      }))}
+      rows={listQuantileRows(forecast).map(row => ({
+        key: row.date,
+        cells: [
+          formatDate(row.date),
+          ...QUANTILES.map(quantile => ({
+            text: formatPrice(row[quantile], commodity.priceDecimals),
+            isStrong: quantile === 'p50',
+          })),
+        ],
+      }))}
+    />
+  );
+};
+
+const QuantileSheet = ({ commodity, forecast, ...sheetProps }) => {
+  const { t } = useTranslation('forecasts');
+  return (
+    <BottomSheet
+      title={t('quantiles.title')}
+      footer={<ShareCsvButton commodity={commodity} forecast={forecast} />}
+      {...sheetProps}
+    >
+      <AppText variant="bodySmall" color="textSecondary">
+        {t('quantiles.description', {
+          name: commodity.name,
+          unit: formatPriceUnit(commodity),
+          date: formatDate(forecast.asOfDate, 'medium'),
+        })}
+      </AppText>
+      <QuantileTable commodity={commodity} forecast={forecast} />
+      <Disclaimer />
+    </BottomSheet>
+  );
+};
+
+export default QuantileSheet;
