@@ -7,6 +7,8 @@ import (
 	"gorm.io/gorm"
 
 	"sheaf/server/internal/account"
+	"sheaf/server/internal/assistant"
+	"sheaf/server/internal/assistant/answer"
 	"sheaf/server/internal/briefing"
 	"sheaf/server/internal/mail"
 	"sheaf/server/internal/market"
@@ -32,6 +34,7 @@ type Services struct {
 	News          *news.Service
 	Briefings     *briefing.Service
 	Notifications *notification.Service
+	Assistant     *assistant.Service
 }
 
 // NewServices constructs all services on db, with now as their clock.
@@ -47,5 +50,6 @@ func NewServices(db *gorm.DB, now func() time.Time, settings Settings) (*Service
 	services.News = news.NewService(db, now)
 	services.Briefings = briefing.NewService(db, now, services.Market, services.News, settings.MediaDirectory)
 	services.Notifications = notification.NewService(db, now)
+	services.Assistant = assistant.NewService(db, now, answer.Services{Market: services.Market, News: services.News, Briefings: services.Briefings})
 	return services, nil
 }

@@ -16,6 +16,9 @@ import (
 // minConfidence is the probability below which the best intent is not accepted.
 const minConfidence = 0.3
 
+// HelpTopicUnknownTerm is the HelpTopic of a request to define a term that has no topic.
+const HelpTopicUnknownTerm = "unknown_term"
+
 // Market is a published commodity. LastPrice and DriverNames come from its
 // latest forecast and may be empty.
 type Market struct {

@@ -22,8 +22,8 @@ func (v *vocabulary) parseText(text string, markets *marketIndex) parsedText {
 
 func (v *vocabulary) parseWords(words []string, markets *marketIndex) parsedText {
 	tokens := v.applyRewrites(v.newTokens(words))
-	helpTopic := v.findHelpTopic(tokens)
 	v.tagConcepts(tokens)
+	helpTopic := v.findHelpTopic(tokens)
 	for _, match := range []matcher{
 		matchNumber, matchPercent, matchDuration, v.matchPrice, matchDate, matchDatePart, markets.matchName,
 	} {
@@ -73,9 +73,12 @@ func (v *vocabulary) findHelpTopic(tokens tokenList) (topic string) {
 	for start := range tokens {
 		if topics, end := v.helpTopics.matchStems(tokens, start); end > 0 {
 			if topic = topics[0]; topic != "greeting" && topic != "thanks" {
-				break
+				return topic
 			}
 		}
+	}
+	if tokens.hasConcept("define") {
+		return HelpTopicUnknownTerm
 	}
 	return topic
 }

@@ -62,7 +62,7 @@ type Threshold struct {
 	IsBelow  bool `json:"isBelow,omitempty"`
 }
 
-// Criterion is the quantity that a ranking or a history question asks about.
+// Criterion is the quantity that a ranking, comparison or history question asks about.
 type Criterion string
 
 // The criteria. The zero value asks for an overview.
@@ -73,6 +73,7 @@ const (
 	CriterionUncertainty Criterion = "uncertainty"
 	CriterionStability   Criterion = "stability"
 	CriterionExtremes    Criterion = "extremes"
+	CriterionSpread      Criterion = "spread"
 	CriterionAverage     Criterion = "average"
 )
 

@@ -48,7 +48,7 @@ func buildQuery(parsed parsedText, class oapi.Intent, input Input) Query {
 		query.Driver = findDriver(parsed.getRequest(), listDriverNames(input.Markets, query.CommodityCodes))
 	case oapi.IntentSeasonal:
 		query.Years = cmp.Or(findYears(parsed), inherited.Years)
-	case oapi.IntentRanking, oapi.IntentHistory:
+	case oapi.IntentRanking, oapi.IntentComparison, oapi.IntentHistory:
 		query.Criterion = findCriterion(parsed.getRequest(), query.Intent)
 		if class == intentFollowUp && query.Intent == inherited.Intent {
 			query.Criterion = cmp.Or(query.Criterion, inherited.Criterion)
@@ -114,7 +114,11 @@ func findCriterion(request tokenList, intent oapi.Intent) Criterion {
 		return CriterionExtremes
 	case intent == oapi.IntentHistory && request.hasConcept("average"):
 		return CriterionAverage
-	case intent == oapi.IntentHistory:
+	case intent != oapi.IntentRanking && request.hasConcept("spread"):
+		return CriterionSpread
+	case intent == oapi.IntentHistory && (hasUp || hasDown || request.hasConcept("change")):
+		return CriterionMovement
+	case intent != oapi.IntentRanking:
 		return ""
 	case request.hasConcept("stable") && !isInverted, request.hasConcept("uncertain") && isInverted:
 		return CriterionStability

@@ -14,7 +14,7 @@ func (q *Query) resolveThreshold(parsed parsedText, inherited Query, markets []M
 	percents := listEntities[percentEntity](request)
 	price, hasPrice := findPrice(parsed)
 	// A price level of one commodity means nothing for another.
-	canInherit := len(inherited.CommodityCodes) == 0 || inherited.Threshold.Price == 0 ||
+	canInherit := len(inherited.CommodityCodes) != 1 || inherited.Threshold.Price == 0 ||
 		slices.Equal(inherited.CommodityCodes, q.CommodityCodes) || request.hasConcept("same")
 
 	switch {

@@ -1,0 +1,55 @@
+package answer
+
+import (
+	"context"
+
+	"sheaf/server/internal/analysis"
+)
+
+// minTurnPct is how far the median must pass both its ends for a peak or a low to be named.
+const minTurnPct = 1
+
+func (c *composer) composeForecast(context.Context) error {
+	t := c.selectTarget()
+	c.addOutlook(t)
+	c.addSentence("The last price was %s%s.", c.formatObservation(t.getLastPrice(), t.subject), c.describeTurn(t))
+	c.addLeadingDriver(t)
+	c.addAgeWarning()
+	c.answer.Chart = newFanChart(t.subject, t.Date)
+	c.addForecastSources(t.subject)
+	c.addSuggestions(questionDrivers)
+	c.suggestComparison(t.subject)
+	c.addSuggestions(questionRevision)
+	return nil
+}
+
+func (c *composer) addOutlook(t target) {
+	c.addSentence("%s forecast to %s by %s, with an 80%% range of %s.",
+		appendVerb(t.Name, "is", "are"), c.describeMove(t), c.formatDate(t.Date), c.formatRange(t))
+}
+
+// describeMove returns "rise **2.4%** to **209.09 EUR/t**".
+func (c *composer) describeMove(t target) string {
+	return c.describeChange(t.changePct, "rise", "fall", "be unchanged") +
+		selectBySign(t.changePct, " to ", " to ", " at ") + c.formatKeyPrice(t.P50, t.subject)
+}
+
+// describeTurn returns a clause on the median's peak or low before the target, or "".
+func (c *composer) describeTurn(t target) string {
+	low, high := findExtremes(t.getMedianUntil(t.Date))
+	switch {
+	case analysis.ComputeChangePct(max(t.forecast.LastPrice, t.P50), high.Value) >= minTurnPct:
+		return ", and the median peaks at " + c.formatObservation(high, t.subject)
+	case analysis.ComputeChangePct(min(t.forecast.LastPrice, t.P50), low.Value) <= -minTurnPct:
+		return ", and the median bottoms out at " + c.formatObservation(low, t.subject)
+	default:
+		return ""
+	}
+}
+
+// addLeadingDriver names the strongest driver in the direction of the forecast.
+func (c *composer) addLeadingDriver(t target) {
+	if drivers := listDrivers(t.subject, t.changePct); len(drivers) > 0 {
+		c.addSentence("%s the price %s most.", appendVerb(drivers[0].Name, "pushes", "push"), drivers[0].Direction)
+	}
+}
