@@ -58,8 +58,11 @@ CREATE TABLE forecasts (
     analyst_note       text
 );
 
-CREATE INDEX forecasts_commodity_order_idx ON forecasts (commodity_code, as_of, publication_number);
-CREATE UNIQUE INDEX forecasts_content_hash_idx ON forecasts (content_hash) WHERE withdrawn_at IS NULL;
+-- The only index that matches the client queries, so the planner chooses it even
+-- right after a bulk import, when the table has no statistics.
+CREATE INDEX forecasts_published_idx ON forecasts (commodity_code, as_of, publication_number)
+    WHERE withdrawn_at IS NULL;
+CREATE INDEX forecasts_withdrawn_idx ON forecasts (commodity_code) WHERE withdrawn_at IS NOT NULL;
 
 CREATE TABLE budgets (
     user_id        uuid NOT NULL REFERENCES users (id) ON DELETE CASCADE,

@@ -39,3 +39,9 @@ func TestCompareDrivers_ListsAddedChangedAndRemoved(t *testing.T) {
 		{Name: "Weather", PreviousContribution: new(0.1)},
 	}, analysis.CompareDrivers(previous, current))
 }
+
+func TestCompareDrivers_IgnoresChangeBelowDisplayedPrecision(t *testing.T) {
+	previous, current := analysis.Driver{Name: "Stocks", Contribution: 0.401}, analysis.Driver{Name: "Stocks", Contribution: 0.404}
+
+	assert.Empty(t, analysis.CompareDrivers([]analysis.Driver{previous}, []analysis.Driver{current}))
+}

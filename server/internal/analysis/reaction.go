@@ -36,7 +36,7 @@ func (s Shock) ComputeEffect(baseline float64, elapsedDays, decimalCount int) Ef
 		Baseline: Round(baseline, decimalCount),
 		Shifted:  Round(s.ShiftPrice(baseline, elapsedDays), decimalCount),
 	}
-	effect.Difference = Round(effect.Shifted-effect.Baseline, decimalCount)
+	effect.Difference = ComputeDifference(effect.Baseline, effect.Shifted, decimalCount)
 	if effect.Baseline == 0 {
 		// decimalCount is too small for this price, so only the exact ratio is defined.
 		effect.DifferencePct = ComputeChangePct(1, s.ShiftPrice(1, elapsedDays))

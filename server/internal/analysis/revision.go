@@ -5,6 +5,10 @@ import (
 	"strings"
 )
 
+// contributionDecimals is the displayed precision. A smaller change would read
+// "from 0.40 to 0.40".
+const contributionDecimals = 2
+
 // Driver is a named contribution to a forecast.
 type Driver struct {
 	Name         string
@@ -25,7 +29,7 @@ func CompareDrivers(previous, current []Driver) []DriverChange {
 	var changes []DriverChange
 	for _, driver := range current {
 		previousContribution := findContribution(previous, driver.Name)
-		if previousContribution == nil || *previousContribution != driver.Contribution {
+		if previousContribution == nil || ComputeDifference(*previousContribution, driver.Contribution, contributionDecimals) != 0 {
 			changes = append(changes, DriverChange{driver.Name, previousContribution, new(driver.Contribution)})
 		}
 	}

@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"slices"
 
+	"github.com/google/uuid"
+	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"sheaf/server/internal/account"
@@ -23,11 +25,11 @@ func (s *Service) GetForecastAccuracy(ctx context.Context, principal account.Pri
 		return oapi.ForecastAccuracy{}, err
 	}
 	return s.accuracyCache.getOrLoad(commodity.ContentVersion, func() (oapi.ForecastAccuracy, error) {
-		return loadAccuracy(s.db.WithContext(ctx), code)
+		return s.loadAccuracy(s.db.WithContext(ctx), code)
 	})
 }
 
-func loadAccuracy(db *gorm.DB, code string) (oapi.ForecastAccuracy, error) {
+func (s *Service) loadAccuracy(db *gorm.DB, code string) (oapi.ForecastAccuracy, error) {
 	accuracy := oapi.ForecastAccuracy{CommodityCode: code, Horizons: []oapi.HorizonAccuracy{}}
 	err := db.Raw(`SELECT count(*) FROM forecasts WHERE commodity_code = ? AND withdrawn_at IS NOT NULL`, code).
 		Scan(&accuracy.WithdrawnCount).Error
@@ -36,6 +38,10 @@ func loadAccuracy(db *gorm.DB, code string) (oapi.ForecastAccuracy, error) {
 	}
 	rows, err := loadWeeklyForecasts(db, code)
 	if err != nil || len(rows) == 0 {
+		return accuracy, err
+	}
+	forecasts, err := s.loadPoints(db, mapSlice(rows, func(row forecastRow) uuid.UUID { return row.ID }))
+	if err != nil {
 		return accuracy, err
 	}
 	series, err := loadSeries(db, code, rows[0].AsOfDate, maxDate)
@@ -51,7 +57,6 @@ func loadAccuracy(db *gorm.DB, code string) (oapi.ForecastAccuracy, error) {
 		}
 	}
 	slices.Sort(horizons)
-	forecasts := mapSlice(rows, forecastRow.toAnalysisForecast)
 	accuracy.Horizons = mapSlice(slices.Compact(horizons), func(horizonWeeks int) oapi.HorizonAccuracy {
 		return toHorizonAccuracy(horizonWeeks, analysis.ComputeAccuracy(forecasts, series, horizonWeeks), rows)
 	})
@@ -59,12 +64,11 @@ func loadAccuracy(db *gorm.DB, code string) (oapi.ForecastAccuracy, error) {
 }
 
 // loadWeeklyForecasts returns the last forecast of each ISO week that is not
-// withdrawn, oldest first and without the columns that scoring ignores.
+// withdrawn, oldest first and without its prices.
 func loadWeeklyForecasts(db *gorm.DB, code string) ([]forecastRow, error) {
 	var rows []forecastRow
 	err := db.Raw(`
-		SELECT DISTINCT ON (date_trunc('week', as_of_date))
-			id, as_of, as_of_date, published_at, last_price, horizons, path, bands
+		SELECT DISTINCT ON (date_trunc('week', as_of_date)) id, as_of, as_of_date, published_at, horizons
 		FROM forecasts
 		WHERE commodity_code = ? AND withdrawn_at IS NULL
 		ORDER BY date_trunc('week', as_of_date), `+newestFirst, code).Scan(&rows).Error
@@ -72,6 +76,30 @@ func loadWeeklyForecasts(db *gorm.DB, code string) ([]forecastRow, error) {
 		return nil, fmt.Errorf("load weekly forecasts of %s: %w", code, err)
 	}
 	return rows, nil
+}
+
+// loadPoints returns the forecasts in the order of ids. Points never change, so
+// their cache spares decoding years of forecasts after each price import.
+func (s *Service) loadPoints(db *gorm.DB, ids []uuid.UUID) ([]analysis.Forecast, error) {
+	forecasts := make(map[uuid.UUID]analysis.Forecast, len(ids))
+	var missingIDs pq.StringArray
+	for _, id := range ids {
+		if forecast, isCached := s.pointCache.Get(id); isCached {
+			forecasts[id] = forecast
+		} else {
+			missingIDs = append(missingIDs, id.String())
+		}
+	}
+	var rows []forecastRow
+	err := db.Select("id", "as_of_date", "last_price", "path", "bands").Where("id = ANY(?::uuid[])", missingIDs).Find(&rows).Error
+	if err != nil {
+		return nil, fmt.Errorf("load points of %d forecasts: %w", len(missingIDs), err)
+	}
+	for _, row := range rows {
+		forecasts[row.ID] = row.toAnalysisForecast()
+		s.pointCache.Add(row.ID, forecasts[row.ID])
+	}
+	return mapSlice(ids, func(id uuid.UUID) analysis.Forecast { return forecasts[id] }), nil
 }
 
 func toHorizonAccuracy(horizonWeeks int, accuracy analysis.Accuracy, rows []forecastRow) oapi.HorizonAccuracy {

@@ -13,12 +13,12 @@ import (
 // newestFirst orders forecasts so that the latest comes first.
 const newestFirst = "as_of DESC, publication_number DESC"
 
-// isSupersededSQL is true if a forecast that is not withdrawn is later than the
-// row with the alias forecast.
-const isSupersededSQL = `EXISTS (
-	SELECT FROM forecasts AS later
-	WHERE later.commodity_code = forecast.commodity_code AND later.withdrawn_at IS NULL
-		AND (later.as_of, later.publication_number) > (forecast.as_of, forecast.publication_number))`
+// isSupersededSQL is true unless the row with the alias forecast is the latest
+// of its commodity.
+const isSupersededSQL = `(forecast.id <> (
+	SELECT id FROM forecasts
+	WHERE commodity_code = forecast.commodity_code AND withdrawn_at IS NULL
+	ORDER BY ` + newestFirst + ` LIMIT 1))`
 
 // forecastRow is a published forecast. Its content never changes. Horizons, Path,
 // Bands and History ascend, and Bands has the dates of Path.

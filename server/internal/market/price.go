@@ -59,18 +59,28 @@ func (s *Service) loadEntitledSeries(ctx context.Context, principal account.Prin
 // loadSeries returns the prices dated from..to plus the nearest one on each
 // side. A lookup within the range then equals one in the whole series.
 func loadSeries(db *gorm.DB, code string, from, to calendar.Date) (analysis.Series, error) {
-	var series analysis.Series
-	err := db.Raw(`
+	rows, err := db.Raw(`
 		SELECT date, value FROM prices
 		WHERE commodity_code = @code AND date BETWEEN
 			coalesce((SELECT max(date) FROM prices WHERE commodity_code = @code AND date < @from), @from) AND
 			coalesce((SELECT min(date) FROM prices WHERE commodity_code = @code AND date > @to), @to)
 		ORDER BY date`,
-		map[string]any{"code": code, "from": from, "to": to}).Scan(&series).Error
+		map[string]any{"code": code, "from": from, "to": to}).Rows()
 	if err != nil {
 		return nil, fmt.Errorf("load prices of %s from %s to %s: %w", code, from, to, err)
 	}
-	return series, nil
+	defer rows.Close()
+
+	// A series has thousands of rows, so it bypasses GORM's reflective scanning.
+	var series analysis.Series
+	var observation analysis.Observation
+	for rows.Next() {
+		if err := rows.Scan(&observation.Date, &observation.Value); err != nil {
+			return nil, fmt.Errorf("scan price of %s: %w", code, err)
+		}
+		series = append(series, observation)
+	}
+	return series, rows.Err()
 }
 
 func toPricePoints(series analysis.Series) []oapi.PricePoint {

@@ -8,17 +8,21 @@ package market
 import (
 	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"sheaf/server/internal/analysis"
 	"sheaf/server/internal/oapi"
 )
 
-// Cache capacities in entries. A full cache takes 10 to 30 MB with weekly forecasts.
+// Cache capacities in entries. An entry takes 10 to 40 KB with weekly forecasts.
 const (
 	forecastCacheSize     = 4096
 	forecastListCacheSize = 1024
 	accuracyCacheSize     = 256
 	seasonalCacheSize     = 512
+	// Entries of the point cache take 1.5 KB.
+	pointCacheSize = 32768
 )
 
 // Service is the entry point of the package. It is safe for concurrent use.
@@ -30,6 +34,7 @@ type Service struct {
 	forecastListCache cache[string, EncodedForecastList]
 	accuracyCache     cache[contentVersion, oapi.ForecastAccuracy]
 	seasonalCache     cache[seasonalCacheKey, oapi.SeasonalResult]
+	pointCache        cache[uuid.UUID, analysis.Forecast]
 }
 
 // NewService returns a Service that reads the current time from now.
@@ -41,6 +46,7 @@ func NewService(db *gorm.DB, now func() time.Time) *Service {
 		forecastListCache: newCache[string, EncodedForecastList](forecastListCacheSize),
 		accuracyCache:     newCache[contentVersion, oapi.ForecastAccuracy](accuracyCacheSize),
 		seasonalCache:     newCache[seasonalCacheKey, oapi.SeasonalResult](seasonalCacheSize),
+		pointCache:        newCache[uuid.UUID, analysis.Forecast](pointCacheSize),
 	}
 }
 
