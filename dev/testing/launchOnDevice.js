@@ -1,6 +1,14 @@
+/* eslint-env jest */
 import { createTestDevice } from './createTestDevice';
 import { closeAllConnections } from './FakeXMLHttpRequest';
 import { flushAsyncWork } from './flushAsyncWork';
+
+/** With real timers, a list or a chart would update at an arbitrary point of a test. */
+const ensureFakeTimers = () => {
+  if (!Object.hasOwn(setTimeout, 'clock')) {
+    jest.useFakeTimers();
+  }
+};
 
 /**
  * Calls `mount(services)`, which returns at least `{store, unmount}`, on a new
@@ -13,6 +21,7 @@ export const launchOnDevice = async (
   mount,
   { beforeLaunch, ...options } = {},
 ) => {
+  ensureFakeTimers();
   const { server, createServices } = await createTestDevice(options);
 
   const launch = async launchOptions => {

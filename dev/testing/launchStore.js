@@ -6,10 +6,10 @@ import { flushAsyncWork } from './flushAsyncWork';
 import { launchOnDevice } from './launchOnDevice';
 import { renderWithStore } from './renderWithStore';
 
-const mountStore = async services => {
+const mountStore = async (services, children) => {
   const { store, unmount } = await renderWithStore(
     <ServicesProvider services={services}>
-      <StoreProvider />
+      <StoreProvider>{children}</StoreProvider>
     </ServicesProvider>,
   );
 
@@ -34,4 +34,5 @@ const mountStore = async services => {
 };
 
 /** Like `renderApp`, but starts only the store. */
-export const launchStore = options => launchOnDevice(mountStore, options);
+export const launchStore = (options, children) =>
+  launchOnDevice(services => mountStore(services, children), options);

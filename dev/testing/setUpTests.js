@@ -16,6 +16,7 @@ const consoleMessages = [];
 
 afterEach(() => {
   closeAllConnections();
+  jest.clearAllTimers();
   if (consoleMessages.length > 0) {
     throw new Error(consoleMessages.splice(0).join('\n\n'));
   }

@@ -6,8 +6,8 @@ import { parseJson, parseResponseBody } from './parsing';
 import { createSessionManager } from './sessionManager';
 import { createTokenStorage } from './tokenStorage';
 
-const parseResponseData = ({ status, data: text }, schema) => {
-  if (status === STATUS_NOT_MODIFIED) {
+const parseResponseData = ({ status, config, data: text }, schema) => {
+  if (status === STATUS_NOT_MODIFIED && config.headers['If-None-Match']) {
     return null;
   }
   if (schema) {

@@ -111,6 +111,12 @@ describe('errors', () => {
     });
   });
 
+  test('rejects a 304 for an unconditional request', async () => {
+    expect(await captureError({ status: 304 })).toMatchObject({
+      kind: 'invalid_response',
+    });
+  });
+
   test('rejects a body where none is expected', async () => {
     server.overrideRoute('DELETE /budgets/WHEAT', createHtmlResponse(200));
 

@@ -138,14 +138,11 @@ export const createSessionManager = ({
   /** Resolves with `undefined` if no tokens are stored. */
   const getTokenOwnerId = async () => (await tokenStorage.getTokens())?.userId;
 
-  const hasTokens = async () => (await tokenStorage.getTokens()) !== null;
-
   return {
     runWithAccessToken,
     startSession,
     endSession,
     sendPendingLogouts,
-    hasTokens,
     getTokenOwnerId,
     discardTokens,
   };

@@ -69,7 +69,7 @@ const prefetchBriefingDetails = () => (dispatch, getState) => {
  * Reloads the user, everything on screen and the content that is kept for
  * offline use. Failures are recorded on the individual queries.
  */
-export const refreshContent = () => async (dispatch, getState) => {
+export const fetchContent = () => async (dispatch, getState) => {
   if (!selectIsSignedIn(getState())) {
     return;
   }
@@ -78,4 +78,16 @@ export const refreshContent = () => async (dispatch, getState) => {
     ...PREFETCHED_ENDPOINT_NAMES.map(name => dispatch(prefetchQuery(name))),
   ]);
   await dispatch(prefetchBriefingDetails());
+};
+
+/**
+ * Runs `fetchContent`, and repeats it if it joined requests in flight: they may
+ * predate a publication, or wait on a connection that is gone.
+ */
+export const refreshContent = () => async dispatch => {
+  const runningQueries = dispatch(baseApi.util.getRunningQueriesThunk());
+  await dispatch(fetchContent());
+  if (runningQueries.length > 0) {
+    await dispatch(fetchContent());
+  }
 };

@@ -1,3 +1,4 @@
+import { flushAsyncWork } from '../../dev/testing/flushAsyncWork';
 import { launchStore } from '../../dev/testing/launchStore';
 import { publishYearOfContent } from '../../dev/testing/publishYearOfContent';
 import { forecastsApi } from './endpoints/forecasts';
@@ -21,8 +22,6 @@ const listRoutesOfRefresh = async app => {
   await app.dispatchAndFlush(refreshContent());
   return listRoutes(app);
 };
-
-beforeEach(() => jest.useFakeTimers());
 
 test('prefetches every list and the four newest briefings, once each', async () => {
   const app = await launchStore({ beforeLaunch: publishYearOfContent });
@@ -83,6 +82,19 @@ test.each([
     expect(app.getQuery('listNews').data.pages).toHaveLength(expectedPageCount);
   },
 );
+
+test('loads a publication that follows a request in flight', async () => {
+  const app = await launchStore();
+  const releaseResponse = app.server.delayRoute('GET /forecasts');
+  app.store.dispatch(refreshContent());
+  await flushAsyncWork();
+  app.server.state.forecasts[0].lastPrice = 251;
+
+  app.store.dispatch(refreshContent());
+  await flushAsyncWork(releaseResponse);
+
+  expect(app.getQuery('listForecasts').data.items[0].lastPrice).toBe(251);
+});
 
 test('sends nothing while signed out', async () => {
   expect(await listRoutesOfRefresh(await launchStore({ login: null }))).toEqual(

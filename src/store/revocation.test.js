@@ -46,7 +46,6 @@ const findCocoaMentions = async () =>
   ]).match(/.{60}cocoa.{60}/gi);
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   app = await launchStore({
     preferences: {
       favouriteCodes: ['COCOA'],

@@ -2,7 +2,7 @@ import { toApiError } from '../api/ApiError';
 import { userDataCleared } from './actions';
 import { baseApi } from './baseApi';
 import { removeAllFiles } from './fileThunks';
-import { refreshContent } from './refreshContent';
+import { fetchContent } from './refreshContent';
 import {
   selectDataOwner,
   sessionExpired,
@@ -60,7 +60,7 @@ export const signIn =
       await dispatch(clearUserData());
     }
     dispatch(signedIn(user));
-    dispatch(refreshContent());
+    dispatch(fetchContent());
     dispatch(sendPendingLogouts());
     return user;
   };

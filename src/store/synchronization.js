@@ -1,4 +1,4 @@
-import { refreshContent } from './refreshContent';
+import { fetchContent, refreshContent } from './refreshContent';
 import { sendPendingLogouts } from './sessionThunks';
 import {
   networkReachabilityChanged,
@@ -22,12 +22,9 @@ export const startSynchronization = ({ store, apiClient, services }) => {
   let runningCount = 0;
   let wasInBackground = appState.getState() === 'background';
 
-  const synchronize = async () => {
+  const synchronize = async contentThunk => {
     runningCount += 1;
-    await Promise.all([
-      dispatch(sendPendingLogouts()),
-      dispatch(refreshContent()),
-    ]);
+    await Promise.all([dispatch(sendPendingLogouts()), dispatch(contentThunk)]);
     runningCount -= 1;
   };
 
@@ -50,7 +47,7 @@ export const startSynchronization = ({ store, apiClient, services }) => {
       probeTimer = setInterval(probeServer, PROBE_INTERVAL_MS);
     } else if (runningCount === 0) {
       // The condition keeps one failing route among working ones from looping.
-      synchronize();
+      synchronize(fetchContent());
     }
   };
 
@@ -58,7 +55,7 @@ export const startSynchronization = ({ store, apiClient, services }) => {
     const wasDown = selectIsNetworkDown(getState());
     dispatch(networkReachabilityChanged(isReachable));
     if (wasDown && isReachable !== false) {
-      synchronize();
+      synchronize(refreshContent());
     }
   };
 
@@ -67,7 +64,7 @@ export const startSynchronization = ({ store, apiClient, services }) => {
       wasInBackground = true;
     } else if (state === 'active' && wasInBackground) {
       wasInBackground = false;
-      synchronize();
+      synchronize(refreshContent());
     }
   };
 
@@ -80,7 +77,7 @@ export const startSynchronization = ({ store, apiClient, services }) => {
     network.subscribe(handleNetworkReachability),
     appState.subscribe(handleAppState),
   ];
-  synchronize();
+  synchronize(fetchContent());
 
   return () => {
     clearInterval(probeTimer);

@@ -18,8 +18,6 @@ const launchWithServerDown = async () => {
   return app;
 };
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('offline state', () => {
   test.each([
     [false, true],

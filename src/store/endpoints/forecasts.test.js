@@ -28,8 +28,6 @@ const launchWithEtag = () =>
       ),
   });
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('listForecasts', () => {
   test('sends the ETag of the stored list after a relaunch', async () => {
     const app = await (await launchWithEtag()).relaunch();

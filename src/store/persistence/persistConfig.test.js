@@ -45,8 +45,6 @@ const corruptValues =
     }
   };
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('size', () => {
   test('a year of content for 15 commodities reopens from a storage with a 2 MB limit', async () => {
     const app = await launchStore({ beforeLaunch: publishYearOfContent });

@@ -102,7 +102,8 @@ export const toApiState = storedQueries => ({
         status: QueryStatus.fulfilled,
         endpointName: record.endpointName,
         originalArgs: record.arg ?? undefined,
-        data: record.data,
+        // Immer does not traverse a frozen object, which shortens start-up.
+        data: Object.freeze(record.data),
         requestId: `restored:${cacheKey}`,
         startedTimeStamp: fetchedAt,
         fulfilledTimeStamp: fetchedAt,
