@@ -13,7 +13,6 @@ const NON_PRODUCTION_PATH_PATTERN =
 const HERMESC_PATHS = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
 };
 
 const projectRoot = path.resolve(import.meta.dirname, '..');
@@ -86,10 +85,11 @@ const checkBundle = platform => {
     '--entry-file=index.js',
     `--bundle-output=${bundleFile}`,
     `--sourcemap-output=${sourceMapFile}`,
-    `--sourcemap-sources-root=${projectRoot}`,
   ]);
 
-  const { sources } = readJson(sourceMapFile);
+  const sources = readJson(sourceMapFile).sources.map(source =>
+    path.relative(projectRoot, source),
+  );
   assert(sources.includes('index.js'), `${platform} source map lacks index.js`);
   const unexpectedSources = sources.filter(source =>
     NON_PRODUCTION_PATH_PATTERN.test(source),
