@@ -47,6 +47,7 @@ Optional environment variables:
 				return err
 			}
 			logger := slog.New(slog.NewJSONHandler(command.ErrOrStderr(), nil))
+			jobs.RedirectRedisLog(logger)
 			return withDatabase(settings.Database, func(db *gorm.DB) error {
 				return runServer(command.Context(), settings, db, logger)
 			})

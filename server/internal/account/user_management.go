@@ -69,8 +69,7 @@ func (s *Service) CreateUser(ctx context.Context, input oapi.UserInput) (oapi.Us
 	return user.toUser(), err
 }
 
-// UpdateUser applies patch. A new password revokes the user's sessions, and a
-// new email repeats an invitation that has not been accepted.
+// UpdateUser applies patch. A new password revokes the user's sessions.
 func (s *Service) UpdateUser(ctx context.Context, id uuid.UUID, patch oapi.UserPatch) (oapi.User, error) {
 	var user userRow
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
@@ -90,8 +89,8 @@ func (s *Service) UpdateUser(ctx context.Context, id uuid.UUID, patch oapi.UserP
 				return err
 			}
 		}
-		if user.Email != previous.Email && user.PasswordHash == nil {
-			return s.outbox.Add(tx, mailKindInvitation, user.ID)
+		if user.Email != previous.Email {
+			return s.handleEmailChange(tx, user, previous.Email)
 		}
 		return nil
 	})
@@ -99,6 +98,18 @@ func (s *Service) UpdateUser(ctx context.Context, id uuid.UUID, patch oapi.UserP
 		return oapi.User{}, newEmailConflictError(user.Email)
 	}
 	return user.toUser(), err
+}
+
+// handleEmailChange deletes the records that a later erasure could not find, and
+// repeats an invitation that has not been accepted.
+func (s *Service) handleEmailChange(tx *gorm.DB, user userRow, previousEmail string) error {
+	if err := s.deleteThrottleEvents(tx, previousEmail); err != nil {
+		return err
+	}
+	if user.PasswordHash != nil {
+		return nil
+	}
+	return s.outbox.Add(tx, mailKindInvitation, user.ID)
 }
 
 func (s *Service) loadIdenticalUser(tx *gorm.DB, requested userRow, password *string) (userRow, error) {

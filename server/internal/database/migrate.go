@@ -13,7 +13,11 @@ import (
 	"sheaf/server/migrations"
 )
 
-const maintenanceDatabaseName = "postgres"
+const (
+	maintenanceDatabaseName = "postgres"
+	lockRetrySeconds        = 1
+	maxLockRetryCount       = 300
+)
 
 // CreateIfMissing creates the database that databaseURL names.
 func CreateIfMissing(ctx context.Context, databaseURL string) error {
@@ -78,7 +82,7 @@ func newMigrationProvider(db *gorm.DB) (*goose.Provider, error) {
 	if err != nil {
 		return nil, err
 	}
-	locker, err := lock.NewPostgresSessionLocker()
+	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(lockRetrySeconds, maxLockRetryCount))
 	if err != nil {
 		return nil, err
 	}

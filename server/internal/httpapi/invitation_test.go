@@ -18,6 +18,7 @@ func inviteUser(server *apitest.Server) oapi.User {
 }
 
 func TestInvitedUserSignsInOnlyAfterSettingPassword(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	user := inviteUser(server)
 	code := receiveCode(t, server)
@@ -30,6 +31,7 @@ func TestInvitedUserSignsInOnlyAfterSettingPassword(t *testing.T) {
 }
 
 func TestPasswordResetReplacesExpiredInvitation(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	user := inviteUser(server)
 	code := receiveCode(t, server)
@@ -41,6 +43,7 @@ func TestPasswordResetReplacesExpiredInvitation(t *testing.T) {
 }
 
 func TestUserWithPasswordReceivesNoInvitation(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	server.UpdateUser(server.CreateUser(), oapi.UserPatch{Email: new("changed@example.com")})
@@ -49,6 +52,7 @@ func TestUserWithPasswordReceivesNoInvitation(t *testing.T) {
 }
 
 func TestEmailChangeRepeatsInvitation(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	user := inviteUser(server)
 	receiveCode(t, server)
@@ -61,6 +65,7 @@ func TestEmailChangeRepeatsInvitation(t *testing.T) {
 }
 
 func TestEmailChangeInvalidatesCodeSentToPreviousAddress(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	user := inviteUser(server)
 	code := receiveCode(t, server)
@@ -71,6 +76,7 @@ func TestEmailChangeInvalidatesCodeSentToPreviousAddress(t *testing.T) {
 }
 
 func TestPendingInvitationIsDiscardedForDisabledUser(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	server.UpdateUser(inviteUser(server), oapi.UserPatch{IsDisabled: new(true)})

@@ -25,6 +25,7 @@ func failLogins(client *apitest.Client, email string, failureCount int) {
 }
 
 func TestLoginIsThrottledUntilOldestFailureExpires(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	email := server.CreateUser().Email
 	failLogins(server.Anonymous, email, 1)
@@ -40,6 +41,7 @@ func TestLoginIsThrottledUntilOldestFailureExpires(t *testing.T) {
 }
 
 func TestUnknownEmailIsThrottledAcrossProcesses(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	failLogins(server.Anonymous, "unknown@example.com", loginFailureLimit/2)
 	failLogins(server.StartPeer().Anonymous, "UNKNOWN@example.com ", loginFailureLimit/2)
@@ -48,6 +50,7 @@ func TestUnknownEmailIsThrottledAcrossProcesses(t *testing.T) {
 }
 
 func TestSuccessfulLoginClearsFailures(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	user := server.CreateUser()
 	failLogins(server.Anonymous, user.Email, loginFailureLimit-1)
@@ -58,6 +61,7 @@ func TestSuccessfulLoginClearsFailures(t *testing.T) {
 }
 
 func TestConcurrentSuccessfulLoginsAreNotThrottled(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	email := server.CreateUser().Email
 
@@ -69,6 +73,7 @@ func TestConcurrentSuccessfulLoginsAreNotThrottled(t *testing.T) {
 }
 
 func TestConcurrentFailedLoginsDoNotExceedLimit(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	email := server.CreateUser().Email
 
@@ -80,6 +85,7 @@ func TestConcurrentFailedLoginsDoNotExceedLimit(t *testing.T) {
 }
 
 func TestFailuresFromOtherAddressesLowerLimitWithoutLockingUserOut(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	email := server.CreateUser().Email
 	for index := range 3 {
@@ -95,6 +101,7 @@ func TestFailuresFromOtherAddressesLowerLimitWithoutLockingUserOut(t *testing.T)
 }
 
 func TestAddressIsThrottledAcrossEmails(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	for index := range 100 {
 		failLogins(server.Anonymous, fmt.Sprintf("client-%d@example.com", index), 1)
@@ -104,6 +111,7 @@ func TestAddressIsThrottledAcrossEmails(t *testing.T) {
 }
 
 func TestIPv6SubnetCountsAsOneAddress(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	email := server.CreateUser().Email
 	failLogins(newForwardedClient(server, "2001:db8:0:1::1"), email, loginFailureLimit)
@@ -113,6 +121,7 @@ func TestIPv6SubnetCountsAsOneAddress(t *testing.T) {
 }
 
 func TestClientCannotChooseItsAddressBehindProxy(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	email := server.CreateUser().Email
 	failLogins(newForwardedClient(server, "192.0.2.1"), email, loginFailureLimit)

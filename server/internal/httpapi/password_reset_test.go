@@ -57,6 +57,7 @@ func (c mailedCode) requireAccepted() { c.submitDigits(c.digits).RequireStatus(h
 func (c mailedCode) requireRefused()  { c.submitDigits(c.digits).RequireInvalidField("code") }
 
 func TestPasswordResetReplacesPassword(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	user := server.CreateUser()
 
@@ -67,6 +68,7 @@ func TestPasswordResetReplacesPassword(t *testing.T) {
 }
 
 func TestPasswordResetRevokesSessionsOnConfirmation(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	client, otherUser := server.SignInNewUser(), server.SignInNewUser()
 	code := requestResetCode(t, server, client.User)
@@ -79,7 +81,20 @@ func TestPasswordResetRevokesSessionsOnConfirmation(t *testing.T) {
 	otherUser.Get("/me").RequireStatus(http.StatusOK)
 }
 
+func TestPasswordResetKeepsConversations(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	client := server.SignInNewUser("WHEAT")
+	conversationID := client.CreatePersonalData()
+
+	requestResetCode(t, server, client.User).requireAccepted()
+
+	session := apitest.Decode[oapi.Session](postLogin(server.Anonymous, client.User.Email, replacementPassword))
+	server.NewClient(session.AccessToken).Get("/assistant/conversations/" + conversationID.String()).RequireStatus(http.StatusOK)
+}
+
 func TestPasswordResetClearsLoginFailures(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	user := server.CreateUser()
 	failLogins(server.Anonymous, user.Email, loginFailureLimit)
@@ -90,6 +105,7 @@ func TestPasswordResetClearsLoginFailures(t *testing.T) {
 }
 
 func TestResetConfirmationIgnoresSpacesAndEmailCase(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	code := requestResetCode(t, server, server.CreateUser())
 	code.email = strings.ToUpper(code.email)
@@ -98,6 +114,7 @@ func TestResetConfirmationIgnoresSpacesAndEmailCase(t *testing.T) {
 }
 
 func TestResetCodeIsAcceptedOnlyOnce(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	code := requestResetCode(t, server, server.CreateUser())
 
@@ -107,6 +124,7 @@ func TestResetCodeIsAcceptedOnlyOnce(t *testing.T) {
 }
 
 func TestResetCodeExpires30MinutesAfterDelivery(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	postPasswordReset(server.Anonymous, server.CreateUser().Email)
 	server.Clock.Advance(2 * time.Hour)
@@ -120,6 +138,7 @@ func TestResetCodeExpires30MinutesAfterDelivery(t *testing.T) {
 }
 
 func TestResetCodeAllowsFiveAttempts(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	for failureCount, expectedStatus := range map[int]int{4: http.StatusNoContent, 5: http.StatusUnprocessableEntity} {
 		code := requestResetCode(t, server, server.CreateUser())
@@ -132,6 +151,7 @@ func TestResetCodeAllowsFiveAttempts(t *testing.T) {
 }
 
 func TestInvalidPasswordDoesNotCountAsCodeAttempt(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	code := requestResetCode(t, server, server.CreateUser())
 
@@ -143,6 +163,7 @@ func TestInvalidPasswordDoesNotCountAsCodeAttempt(t *testing.T) {
 }
 
 func TestNewResetCodeReplacesPreviousCode(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	user := server.CreateUser()
 
@@ -153,6 +174,7 @@ func TestNewResetCodeReplacesPreviousCode(t *testing.T) {
 }
 
 func TestResetRequestsDuringMailOutageProduceOneMail(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	user := server.CreateUser()
 
@@ -163,6 +185,7 @@ func TestResetRequestsDuringMailOutageProduceOneMail(t *testing.T) {
 }
 
 func TestResetRequestSendsNoMailToUnknownOrDisabledUser(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	disabledUser := server.UpdateUser(server.CreateUser(), oapi.UserPatch{IsDisabled: new(true)})
 
@@ -173,6 +196,7 @@ func TestResetRequestSendsNoMailToUnknownOrDisabledUser(t *testing.T) {
 }
 
 func TestResetConfirmationDoesNotRevealWhetherAccountExists(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	code := requestResetCode(t, server, server.CreateUser())
 
@@ -184,6 +208,7 @@ func TestResetConfirmationDoesNotRevealWhetherAccountExists(t *testing.T) {
 }
 
 func TestResetMailIsLimitedToThreePerHourAndAddress(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	user := server.CreateUser()
 	for range 3 {
@@ -197,6 +222,7 @@ func TestResetMailIsLimitedToThreePerHourAndAddress(t *testing.T) {
 }
 
 func TestResetMailIsLimitedToTenPerHourAcrossAddresses(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	email := server.CreateUser().Email
 

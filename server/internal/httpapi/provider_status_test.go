@@ -17,10 +17,12 @@ func getProviderStatus(server *apitest.Server) oapi.ProviderStatus {
 }
 
 func TestStatusListsCommodityWithoutForecast(t *testing.T) {
+	t.Parallel()
 	assert.Contains(t, getProviderStatus(apitest.NewServer(t)).OverdueForecasts, oapi.OverdueForecast{CommodityCode: "WHEAT"})
 }
 
 func TestStatusListsDeletionRequestUntilUserIsErased(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	client := server.SignInNewUser()
 	client.Post("/me/deletion", nil).RequireStatus(http.StatusOK)
@@ -33,6 +35,7 @@ func TestStatusListsDeletionRequestUntilUserIsErased(t *testing.T) {
 }
 
 func TestStatusListsMailThatNoWorkerDeliveredWithinOneMinute(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	inviteUser(server)
 	require.Empty(t, getProviderStatus(server).FailedJobs)

@@ -21,7 +21,6 @@ func init() {
 
 // handler implements the generated server interface.
 type handler struct {
-	ginserver.StrictServerInterface
 	*Services
 }
 
@@ -42,14 +41,15 @@ func NewRouter(ctx context.Context, services *Services, logger *slog.Logger, tru
 
 	router.Use(
 		logRequests(logger),
-		gin.CustomRecoveryWithWriter(nil, abortWithPanic),
 		setDefaultHeaders,
 		abortOnError(operations.resolveOperation),
+		compressJSON(),
+		// A panic must not unwind through compressJSON, which would send a 200.
+		gin.CustomRecoveryWithWriter(nil, abortWithPanic),
 		limitDuration(ctx),
 		abortOnError(limitBodySize),
 		abortOnError(services.authenticateRequest),
 		abortOnError(validateRequest),
-		compressJSON(),
 	)
 	strictHandler := ginserver.NewStrictHandlerWithOptions(
 		&handler{Services: services},

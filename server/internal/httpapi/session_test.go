@@ -28,6 +28,7 @@ func rotateRefreshToken(server *apitest.Server, refreshToken string) string {
 }
 
 func TestLoginReturnsUserAndUsableAccessToken(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	user := server.CreateUser("WHEAT", "seasonal")
 
@@ -38,6 +39,7 @@ func TestLoginReturnsUserAndUsableAccessToken(t *testing.T) {
 }
 
 func TestLoginIgnoresEmailCaseAndSurroundingWhitespace(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	user := server.CreateUser()
 
@@ -45,6 +47,7 @@ func TestLoginIgnoresEmailCaseAndSurroundingWhitespace(t *testing.T) {
 }
 
 func TestLoginFailuresAreIndistinguishable(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	disabledUser := server.UpdateUser(server.CreateUser(), oapi.UserPatch{IsDisabled: new(true)})
 
@@ -59,6 +62,7 @@ func TestLoginFailuresAreIndistinguishable(t *testing.T) {
 }
 
 func TestLoginRefusesPasswordThatOnlyStartsWithTheCorrectOne(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	password := strings.Repeat("p", 72)
 	user := server.UpdateUser(server.CreateUser(), oapi.UserPatch{Password: &password})
@@ -68,6 +72,7 @@ func TestLoginRefusesPasswordThatOnlyStartsWithTheCorrectOne(t *testing.T) {
 }
 
 func TestAccessTokenExpiresAfter15Minutes(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	client := server.SignInNewUser()
 
@@ -78,6 +83,7 @@ func TestAccessTokenExpiresAfter15Minutes(t *testing.T) {
 }
 
 func TestRefreshTokenExpires30DaysAfterIssue(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	client := server.SignInNewUser()
 
@@ -90,6 +96,7 @@ func TestRefreshTokenExpires30DaysAfterIssue(t *testing.T) {
 }
 
 func TestRefreshReturnsCurrentUserAndUsableAccessToken(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	client := server.SignInNewUser("WHEAT")
 	server.SetEntitlements(client.User, "COCOA")
@@ -102,6 +109,7 @@ func TestRefreshReturnsCurrentUserAndUsableAccessToken(t *testing.T) {
 }
 
 func TestRefreshTokenStaysValidUntilSuccessorIsUsed(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	parent := server.SignInNewUser().RefreshToken
 	rotateRefreshToken(server, parent)
@@ -113,6 +121,7 @@ func TestRefreshTokenStaysValidUntilSuccessorIsUsed(t *testing.T) {
 }
 
 func TestUsingRefreshTokenRevokesOnlyItsSiblings(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	parent := server.SignInNewUser().RefreshToken
 	successor, sibling := rotateRefreshToken(server, parent), rotateRefreshToken(server, parent)
@@ -139,6 +148,7 @@ func countConcurrentStatuses(requestCount int, send func(index int) *apitest.Res
 }
 
 func TestExactlyOneOfConcurrentSiblingRefreshesSucceeds(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	parent := server.SignInNewUser().RefreshToken
 	siblings := make([]string, 6)
@@ -154,6 +164,7 @@ func TestExactlyOneOfConcurrentSiblingRefreshesSucceeds(t *testing.T) {
 }
 
 func TestAccessAndRefreshTokensAreNotInterchangeable(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	client := server.SignInNewUser()
 
@@ -162,6 +173,7 @@ func TestAccessAndRefreshTokensAreNotInterchangeable(t *testing.T) {
 }
 
 func TestAccessTokenWithInvalidSignatureIsRefused(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	claims := jwt.MapClaims{}
 	_, _, err := jwt.NewParser().ParseUnverified(server.SignInNewUser().Token, claims)
@@ -178,6 +190,7 @@ func TestAccessTokenWithInvalidSignatureIsRefused(t *testing.T) {
 }
 
 func TestLogoutRevokesBothTokensInEveryProcess(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	peer := server.StartPeer()
 	client := server.SignInNewUser()
@@ -190,6 +203,7 @@ func TestLogoutRevokesBothTokensInEveryProcess(t *testing.T) {
 }
 
 func TestLogoutKeepsOtherSessionsOfTheUser(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	client := server.SignInNewUser()
 	otherSession := server.SignIn(client.User)
@@ -200,6 +214,7 @@ func TestLogoutKeepsOtherSessionsOfTheUser(t *testing.T) {
 }
 
 func TestDisablingUserTakesEffectOnNextRequest(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	client := server.SignInNewUser()
 

@@ -32,6 +32,7 @@ func listUsers(server *apitest.Server) []oapi.User {
 }
 
 func TestCreateUserNormalizesInput(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	user := apitest.Decode[oapi.User](server.Provider.Post(usersPath, oapi.UserInput{
@@ -46,6 +47,7 @@ func TestCreateUserNormalizesInput(t *testing.T) {
 }
 
 func TestCreateUserRefusesInvalidFields(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	for _, testCase := range []struct {
 		field  string
@@ -69,6 +71,7 @@ func TestCreateUserRefusesInvalidFields(t *testing.T) {
 }
 
 func TestConcurrentIdenticalCreationsStoreOneUserAndOneInvitation(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	countByStatus := countConcurrentStatuses(5, func(int) *apitest.Response {
@@ -81,6 +84,7 @@ func TestConcurrentIdenticalCreationsStoreOneUserAndOneInvitation(t *testing.T) 
 }
 
 func TestRepeatedCreationReturnsExistingUser(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	input := newUserInput()
 	input.Password = new(apitest.Password)
@@ -92,6 +96,7 @@ func TestRepeatedCreationReturnsExistingUser(t *testing.T) {
 }
 
 func TestCreateUserRefusesDifferentContentForExistingEmail(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	server.Provider.Post(usersPath, newUserInput()).RequireStatus(http.StatusOK)
 	withOtherEntitlements, withPassword := newUserInput(), newUserInput()
@@ -103,6 +108,7 @@ func TestCreateUserRefusesDifferentContentForExistingEmail(t *testing.T) {
 }
 
 func TestUpdateUserChangesOnlyGivenFields(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	user := server.CreateUser("WHEAT")
 
@@ -113,6 +119,7 @@ func TestUpdateUserChangesOnlyGivenFields(t *testing.T) {
 }
 
 func TestUpdateUserAppliesGrantAndRevokeAfterReplacement(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	user := server.UpdateUser(server.CreateUser("WHEAT"), oapi.UserPatch{
@@ -125,6 +132,7 @@ func TestUpdateUserAppliesGrantAndRevokeAfterReplacement(t *testing.T) {
 }
 
 func TestConcurrentGrantsAreAllApplied(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	path := formatUserPath(server.CreateUser().ID)
 	codes := []string{"WHEAT", "CORN", "OATS", "RICE", "PORK", "BEEF"}
@@ -137,6 +145,7 @@ func TestConcurrentGrantsAreAllApplied(t *testing.T) {
 }
 
 func TestRefusedUpdateStoresNothing(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	user := server.CreateUser("WHEAT")
 
@@ -153,6 +162,7 @@ func TestRefusedUpdateStoresNothing(t *testing.T) {
 }
 
 func TestUpdateUserRefusesEmailOfAnotherUser(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	patch := oapi.UserPatch{Email: new(strings.ToUpper(server.CreateUser().Email))}
 
@@ -160,6 +170,7 @@ func TestUpdateUserRefusesEmailOfAnotherUser(t *testing.T) {
 }
 
 func TestUpdateUserRevokesSessionsOnlyIfPasswordChanges(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	client := server.SignInNewUser()
 
@@ -170,6 +181,7 @@ func TestUpdateUserRevokesSessionsOnlyIfPasswordChanges(t *testing.T) {
 }
 
 func TestReenabledUserCanSignIn(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	user := server.UpdateUser(server.CreateUser(), oapi.UserPatch{IsDisabled: new(true)})
 
@@ -179,6 +191,7 @@ func TestReenabledUserCanSignIn(t *testing.T) {
 }
 
 func TestUnknownUserIsNotFound(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	server.Provider.Patch(formatUserPath(uuid.New()), "{}").RequireError(http.StatusNotFound, oapi.ErrorCodeNotFound)

@@ -24,6 +24,7 @@ func requireInvalidRequest(response *apitest.Response) oapi.Error {
 }
 
 func TestMalformedBodyIsInvalidRequest(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	for _, testCase := range []struct{ body, expectedMessage string }{
 		{``, "the request body is not valid JSON at byte offset 0"},
@@ -44,6 +45,7 @@ func TestMalformedBodyIsInvalidRequest(t *testing.T) {
 }
 
 func TestValueRuleViolationsNameEveryFieldAndValue(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	response := server.Provider.Post("/provider/forecasts", `{"forecasts": [{
@@ -57,6 +59,7 @@ func TestValueRuleViolationsNameEveryFieldAndValue(t *testing.T) {
 }
 
 func TestViolationDoesNotQuotePassword(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	tooShort := postResetConfirmation(server, "client@example.com", "12345678", "7654321")
@@ -67,6 +70,7 @@ func TestViolationDoesNotQuotePassword(t *testing.T) {
 }
 
 func TestErrorDetailsAreBounded(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	for invalidItemCount, expectedDetailCount := range map[int]int{1_000: apperror.MaxDetailCount, 300_000: 1} {
 		response := server.Provider.Post(validatedPricesPath, formatPriceBatchJSON(strings.Repeat("1,", invalidItemCount)+"1"))
@@ -76,6 +80,7 @@ func TestErrorDetailsAreBounded(t *testing.T) {
 }
 
 func TestNULCharacterInBodyIsRefusedWithItsField(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	input := newUserInput()
 	input.Entitlements = []string{"WHEAT", "CORN\x00"}
@@ -84,6 +89,7 @@ func TestNULCharacterInBodyIsRefusedWithItsField(t *testing.T) {
 }
 
 func TestEscapedBackslashIsNotMistakenForNULCharacter(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	user := server.UpdateUser(server.CreateUser(), oapi.UserPatch{Company: new(`\u0000`)})
@@ -92,6 +98,7 @@ func TestEscapedBackslashIsNotMistakenForNULCharacter(t *testing.T) {
 }
 
 func TestMemberNameInOtherCaseDoesNotBypassValidation(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	user := server.CreateUser()
 
@@ -101,6 +108,7 @@ func TestMemberNameInOtherCaseDoesNotBypassValidation(t *testing.T) {
 }
 
 func TestIntegerMayHaveZeroFraction(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	response := server.Provider.Put("/provider/commodities/BARLEY",
@@ -110,6 +118,7 @@ func TestIntegerMayHaveZeroFraction(t *testing.T) {
 }
 
 func TestEmptyQueryValuesMeanAbsent(t *testing.T) {
+	t.Parallel()
 	client := apitest.NewServer(t).SignInNewUser("WHEAT")
 
 	client.Get("/news?commodity=&assessment=&cursor=").RequireStatus(http.StatusOK)
@@ -117,6 +126,7 @@ func TestEmptyQueryValuesMeanAbsent(t *testing.T) {
 }
 
 func TestMalformedQueryIsInvalidRequest(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	for query, expectedMessage := range map[string]string{
 		"from=2026-03-02&to=":                                    "to: is required",
@@ -131,6 +141,7 @@ func TestMalformedQueryIsInvalidRequest(t *testing.T) {
 }
 
 func TestQueryValueRuleViolationNamesParameter(t *testing.T) {
+	t.Parallel()
 	client := apitest.NewServer(t).SignInNewUser("WHEAT")
 
 	require.Contains(t, client.Get("/news?assessment=positive").RequireInvalidField("assessment"), `got "positive"`)

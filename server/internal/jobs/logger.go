@@ -1,9 +1,25 @@
 package jobs
 
 import (
+	"context"
 	"fmt"
 	"log/slog"
+
+	"github.com/redis/go-redis/v9"
 )
+
+// RedirectRedisLog sends the process-wide log of the Redis client to logger.
+func RedirectRedisLog(logger *slog.Logger) {
+	redis.SetLogger(redisLogger{logger.With("component", "redis")})
+}
+
+type redisLogger struct {
+	logger *slog.Logger
+}
+
+func (l redisLogger) Printf(ctx context.Context, format string, args ...any) {
+	l.logger.WarnContext(ctx, fmt.Sprintf(format, args...))
+}
 
 // asynqLogger implements asynq.Logger on slog.
 type asynqLogger struct {

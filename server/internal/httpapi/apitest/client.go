@@ -3,6 +3,7 @@ package apitest
 import (
 	"bytes"
 	"encoding/json"
+	"fmt"
 	"net/http"
 
 	"github.com/stretchr/testify/require"
@@ -11,7 +12,7 @@ import (
 )
 
 // Client sends requests with one bearer token. A body of type string or []byte
-// is sent unchanged; any other non-nil body is encoded as JSON.
+// is sent unchanged, a File as a multipart form, and any other value as JSON.
 type Client struct {
 	Token string
 	// User and RefreshToken are set by SignIn.
@@ -21,6 +22,13 @@ type Client struct {
 	server *Server
 	header http.Header
 }
+
+// File is a request body that uploads Content as the form part "file".
+type File struct {
+	Content string
+}
+
+const multipartBoundary = "sheaf-test-boundary"
 
 // NewClient returns a client that sends token, or no credential if it is empty.
 func (s *Server) NewClient(token string) *Client {
@@ -54,13 +62,14 @@ func (c *Client) Delete(path string) *Response { return c.Send(http.MethodDelete
 func (c *Client) Send(method, path string, body any) *Response {
 	t := c.server.t
 	t.Helper()
-	httpResponse, err := http.DefaultClient.Do(c.newRequest(method, path, body))
+	httpResponse, err := http.DefaultClient.Do(c.NewRequest(method, path, body))
 	require.NoError(t, err)
 	defer httpResponse.Body.Close()
 	return readResponse(t, httpResponse)
 }
 
-func (c *Client) newRequest(method, path string, body any) *http.Request {
+// NewRequest returns a request with the headers of the client, without sending it.
+func (c *Client) NewRequest(method, path string, body any) *http.Request {
 	t := c.server.t
 	t.Helper()
 	data, err := encodeBody(body)
@@ -68,6 +77,9 @@ func (c *Client) newRequest(method, path string, body any) *http.Request {
 	request, err := http.NewRequestWithContext(t.Context(), method, c.server.URL+path, bytes.NewReader(data))
 	require.NoError(t, err)
 	request.Header = c.header.Clone()
+	if _, isFile := body.(File); isFile {
+		request.Header.Set("Content-Type", "multipart/form-data; boundary="+multipartBoundary)
+	}
 	if c.Token != "" {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}
@@ -82,6 +94,9 @@ func encodeBody(body any) ([]byte, error) {
 		return []byte(typed), nil
 	case []byte:
 		return typed, nil
+	case File:
+		const format = "--%[1]s\r\nContent-Disposition: form-data; name=file; filename=upload\r\n\r\n%[2]s\r\n--%[1]s--\r\n"
+		return fmt.Appendf(nil, format, multipartBoundary, typed.Content), nil
 	default:
 		return json.Marshal(body)
 	}

@@ -34,12 +34,12 @@ type Server struct {
 	Clock          *Clock
 	Services       *httpapi.Services
 	MediaDirectory string
+	Logs           *logtest.Buffer
 	// Provider sends an API key, and Anonymous sends no credential.
 	Provider  *Client
 	Anonymous *Client
 
-	t    testing.TB
-	logs *logtest.Buffer
+	t testing.TB
 }
 
 // NewServer starts a server on a new database. It stops when the test ends.
@@ -51,7 +51,7 @@ func NewServer(t testing.TB) *Server {
 // NewServerOnDatabase starts a server on a migrated database.
 func NewServerOnDatabase(t testing.TB, db *gorm.DB) *Server {
 	t.Helper()
-	server := &Server{t: t, DB: db, Clock: &Clock{}, MediaDirectory: t.TempDir(), logs: logtest.NewBuffer(t)}
+	server := &Server{t: t, DB: db, Clock: &Clock{}, MediaDirectory: t.TempDir(), Logs: logtest.NewBuffer(t)}
 	apiKey, err := account.NewAPIKeyService(db, server.Clock.Now).CreateKey(t.Context(), APIKeyName)
 	require.NoError(t, err)
 	server.startListener(apiKey)
@@ -69,7 +69,7 @@ func (s *Server) StartPeer() *Server {
 
 func (s *Server) startListener(apiKey string) {
 	s.t.Helper()
-	logger := slog.New(slog.NewJSONHandler(s.logs, nil))
+	logger := slog.New(slog.NewJSONHandler(s.Logs, nil))
 	services, err := httpapi.NewServices(s.DB, s.Clock.Now, httpapi.Settings{
 		Account:        account.Settings{Secret: []byte(secret), PrivacyEmail: PrivacyEmail, PasswordHashCost: bcrypt.MinCost},
 		MediaDirectory: s.MediaDirectory,
@@ -135,9 +135,4 @@ func (s *Server) UpdateUser(user oapi.User, patch oapi.UserPatch) oapi.User {
 func (s *Server) SetEntitlements(user oapi.User, entitlements ...string) {
 	s.t.Helper()
 	s.UpdateUser(user, oapi.UserPatch{Entitlements: new(append([]string{}, entitlements...))})
-}
-
-// ReadLogs returns the JSON log records written so far.
-func (s *Server) ReadLogs() string {
-	return s.logs.String()
 }

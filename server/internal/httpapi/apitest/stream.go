@@ -36,7 +36,7 @@ func (c *Client) OpenStream(method, path string, body any) *Stream {
 	t := c.server.t
 	t.Helper()
 	httpClient := http.Client{Timeout: streamTimeout}
-	httpResponse, err := httpClient.Do(c.newRequest(method, path, body))
+	httpResponse, err := httpClient.Do(c.NewRequest(method, path, body))
 	require.NoError(t, err)
 	t.Cleanup(func() { httpResponse.Body.Close() })
 	if httpResponse.StatusCode != http.StatusOK {
