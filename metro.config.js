@@ -19,6 +19,7 @@ const config = {
 module.exports = withSentryConfig(
   mergeConfig(getDefaultConfig(__dirname), config),
   {
+    enableSourceContextInDevelopment: false,
     includeWebReplay: false,
     includeWebFeedback: false,
   },

@@ -9,7 +9,6 @@ import {
 } from '../lock/lockSteps';
 
 test('acceptance check 6: app lock appears', async () => {
-  jest.useFakeTimers();
   const app = await launchWithLock({ login: TEST_LOGINS.wheatAndCocoa });
   await openTab('Forecasts');
   const content = screen.getByText('Wheat');

@@ -23,8 +23,6 @@ const tapNotification = (app, ...script) =>
 const queryHeading = name =>
   screen.queryAllByRole('heading', { name })[0] ?? null;
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('deep links', () => {
   test('a forecast link opens from a cold start, above the list', async () => {
     await renderApp({

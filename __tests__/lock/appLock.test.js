@@ -19,8 +19,6 @@ const signOutAndIn = async app => {
   await submitCredentials(TEST_LOGINS.everything);
 };
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('locking', () => {
   test('locks and prompts on a cold start', async () => {
     const app = await launchLocked();

@@ -13,7 +13,7 @@ export const launchWithLock = async options => {
   return app;
 };
 
-/** Moves only the wall clock, as on a sleeping phone. Needs fake timers. */
+/** Moves only the wall clock, as on a sleeping phone. */
 export const suspendApp = async (app, durationMs) => {
   await app.setAppState('background');
   jest.setSystemTime(Date.now() + durationMs);
