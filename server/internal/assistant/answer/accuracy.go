@@ -106,15 +106,11 @@ func (c *composer) addRecordCaveats(records []trackRecord) {
 	for _, r := range records {
 		backfilledCount, withdrawnCount = backfilledCount+r.backfilledCount, withdrawnCount+r.withdrawnCount
 	}
-	var caveats []string
 	if backfilledCount > 0 {
-		caveats = append(caveats, "published "+formatCount(backfilledCount, "forecast")+" more than a week late")
+		c.addSentence("Forecasts that were back-filled, over a week after their date: %s.", c.FormatNumber(float64(backfilledCount), 0))
 	}
 	if withdrawnCount > 0 {
-		caveats = append(caveats, "withdrew "+formatCount(withdrawnCount, "forecast")+", which this record leaves out")
-	}
-	if len(caveats) > 0 {
-		c.addSentence("Your provider %s.", joinList(caveats))
+		c.addSentence("Forecasts that were withdrawn, and are left out: %s.", c.FormatNumber(float64(withdrawnCount), 0))
 	}
 }
 

@@ -1,6 +1,12 @@
 package answer
 
-import "context"
+import (
+	"cmp"
+	"context"
+	"strings"
+
+	"sheaf/server/internal/analysis"
+)
 
 const defaultAdviceWeeks = 12
 
@@ -16,17 +22,34 @@ func (c *composer) composeAdvice(ctx context.Context) error {
 	}
 	c.addOutlook(t)
 	c.answer.Chart = newFanChart(t.subject, t.Date)
-	budgetClause := ""
-	if budget != nil {
-		budgetClause = ", and above your budget of " + c.FormatPrice(budget.Price, t.Commodity) + " it is " + formatChance(t.Point, budget.Price, false)
+
+	describeChance := func(name string, price float64) string {
+		return "above " + name + " of " + c.FormatPrice(price, t.Commodity) + " is " + formatChance(t.Point, price, false)
+	}
+	chances := []string{describeChance("the last price", t.forecast.LastPrice)}
+	if price, isUsable := c.convertQuotedPrice(t.subject); isUsable {
+		chances = append(chances, describeChance("your price", price))
+		c.addReferenceLine("Your price", price, t)
+	} else if budget != nil {
+		chances = append(chances, describeChance("your budget", budget.Price))
 		c.addReferenceLine("Your budget", budget.Price, t)
 	}
-	c.addSentence("The chance of being above the last price of %s on that date is %s%s.",
-		c.FormatPrice(t.forecast.LastPrice, t.Commodity), formatChance(t.Point, t.forecast.LastPrice, false), budgetClause)
+	c.addSentence("On that date, the chance of being %s.", strings.Join(chances, ", and of being "))
 	c.addLeadingDriver(t)
 	c.addAgeWarning()
 	c.addForecastSources(t.subject)
 	c.suggestOtherHorizons(t.forecast, t.Date)
 	c.addSuggestions(questionAccuracy, questionKeyDates)
 	return nil
+}
+
+// convertQuotedPrice returns a number from the question, such as a supplier's
+// offer, if it is a plausible price of s.
+func (c *composer) convertQuotedPrice(s subject) (float64, bool) {
+	quote := c.query.Threshold
+	if quote.Price == 0 || cmp.Or(quote.Currency, s.Currency) != s.Currency {
+		return 0, false
+	}
+	price, isConverted := analysis.ConvertPrice(quote.Price, cmp.Or(quote.Unit, s.Unit), s.Unit)
+	return price, isConverted && !analysis.IsOutlier(s.forecast.LastPrice, price)
 }

@@ -63,9 +63,9 @@ func (c *composer) addForecastMoves(targets []target) {
 }
 
 func (c *composer) addForecastSpread(first, second target) {
-	c.addSentence("At the last prices %s %s %s, and the medians put the price %s by %s.",
-		appendVerb(first.getInlineName(), "is", "are"), c.describeSpread(first.subject, first.forecast.LastPrice, second.forecast.LastPrice),
-		second.getInlineName(), c.describeSpread(first.subject, first.P50, second.P50)+" it", c.formatDate(first.Date))
+	c.addSentence("%s %s %s at the last prices, and forecast to be %s it on %s.",
+		appendVerb(first.Name, "is", "are"), c.describeSpread(first.subject, first.forecast.LastPrice, second.forecast.LastPrice),
+		second.getInlineName(), c.describeSpread(first.subject, first.P50, second.P50), c.formatDate(first.Date))
 }
 
 // describeSpread returns "**15.00 EUR/t** above".
@@ -101,7 +101,7 @@ func (c *composer) comparePastPrices(ctx context.Context) error {
 
 	if len(moves) <= 2 {
 		for _, move := range moves {
-			c.addPriceMove(move)
+			c.addPriceMove(move.Name, move)
 		}
 	} else {
 		c.addSentence("The price changes, from the firmest to the softest:")

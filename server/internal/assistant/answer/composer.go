@@ -100,12 +100,8 @@ func (c *composer) narrowPrincipal() account.Principal {
 
 // describeScope returns the named subjects for use inside a sentence.
 func (c *composer) describeScope() string {
-	switch {
-	case len(c.query.CommodityCodes) == 0:
+	if len(c.query.CommodityCodes) == 0 {
 		return "your markets"
-	case len(c.subjects) > maxLabelNameCount:
-		return "these " + formatCount(len(c.subjects), "market")
-	default:
-		return joinNames(c.subjects)
 	}
+	return summarizeNames(c.subjects)
 }

@@ -40,6 +40,9 @@ func (c *composer) composeDrivers(context.Context) error {
 	c.addOtherDrivers(s, leading)
 	t := c.findTarget(s, s.getLongestHorizon())
 	c.addSentence("On balance, the price is forecast to %s by %s.", c.describeMove(t), c.formatDate(t.Date))
+	if note := s.forecast.AnalystNote; note != nil && *note != "" {
+		c.addSentence("The analyst’s note: “%s”", truncateText(*note, maxQuoteLength))
+	}
 	c.addAgeWarning()
 
 	c.answer.Chart = newBarChart(s.Name+" drivers", contributionDecimals, mapSlice(drivers, func(driver oapi.Driver) oapi.ChartPoint {
@@ -59,14 +62,14 @@ func (c *composer) addOtherDrivers(s subject, leading oapi.Driver) {
 		case 0:
 			return nil
 		case 1:
-			return []string{appendVerb(drivers[0].Name, singularVerb, pluralVerb) + " (" + c.formatContribution(drivers[0].Contribution) + ")"}
+			return []string{appendVerb(inlineDriverName(drivers[0].Name), singularVerb, pluralVerb) + " (" + c.formatContribution(drivers[0].Contribution) + ")"}
 		default:
 			return []string{joinList(mapSlice(drivers, c.formatDriver)) + " " + pluralVerb}
 		}
 	}
 	clauses := append(describeDrivers(true, "adds to that", "add to that"), describeDrivers(false, "pulls the other way", "pull the other way")...)
 	if len(clauses) > 0 {
-		c.addSentence("%s.", strings.Join(clauses, ", while "))
+		c.addSentence("%s.", capitalize(strings.Join(clauses, ", while ")))
 	}
 }
 
@@ -86,7 +89,7 @@ func (c *composer) formatContribution(contribution float64) string {
 }
 
 func (c *composer) formatDriver(driver oapi.Driver) string {
-	return driver.Name + " (" + c.formatContribution(driver.Contribution) + ")"
+	return inlineDriverName(driver.Name) + " (" + c.formatContribution(driver.Contribution) + ")"
 }
 
 func getDriverName(driver oapi.Driver) string { return driver.Name }

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"sheaf/server/internal/analysis"
+	"sheaf/server/internal/assistant/interpret"
 )
 
 // minTurnPct is how far the median must pass both its ends for a peak or a low to be named.
@@ -11,7 +12,11 @@ const minTurnPct = 1
 
 func (c *composer) composeForecast(context.Context) error {
 	t := c.selectTarget()
-	c.addOutlook(t)
+	if c.query.Criterion == interpret.CriterionUncertainty {
+		c.addQuantiles(t)
+	} else {
+		c.addOutlook(t)
+	}
 	c.addSentence("The last price was %s%s.", c.formatObservation(t.getLastPrice(), t.subject), c.describeTurn(t))
 	c.addLeadingDriver(t)
 	c.addAgeWarning()
@@ -26,6 +31,13 @@ func (c *composer) composeForecast(context.Context) error {
 func (c *composer) addOutlook(t target) {
 	c.addSentence("%s forecast to %s by %s, with an 80%% range of %s.",
 		appendVerb(t.Name, "is", "are"), c.describeMove(t), c.formatDate(t.Date), c.formatRange(t))
+}
+
+func (c *composer) addQuantiles(t target) {
+	c.addSentence("On %s, %s an 80%% chance of being between %s (P10) and %s (P90), and a 50%% chance of being between %s (P25) and %s (P75).",
+		c.formatDate(t.Date), appendVerb(t.getInlineName(), "has", "have"), emphasize(c.FormatPrice(t.P10, t.Commodity)),
+		c.formatKeyPrice(t.P90, t.subject), c.FormatPrice(t.P25, t.Commodity), c.FormatPrice(t.P75, t.Commodity))
+	c.addSentence("The median forecast is for the price to %s.", c.describeMove(t))
 }
 
 // describeMove returns "rise **2.4%** to **209.09 EUR/t**".

@@ -33,31 +33,42 @@ func (c *composer) composeHistory(ctx context.Context) error {
 		return nil
 	}
 
-	isOngoing := period.Contains(c.today)
-	if isOngoing {
-		c.addLabelDetail("Since " + c.formatDate(move.prices[0].Date))
-	} else {
-		c.addLabelDetail(c.formatPeriod(period))
-	}
 	c.setHistoryChart(s, move.prices)
+	c.describePeriod(move, period, getLast(series))
+	return nil
+}
+
+func (c *composer) describePeriod(move priceMove, period interpret.Period, latest analysis.Observation) {
+	isOngoing := period.Contains(c.today)
+	label := c.formatPeriod(period)
+	opening := "For " + label
+	if isOngoing {
+		label = "Since " + c.formatDate(move.prices[0].Date)
+		opening = label
+	}
+	c.addLabelDetail(label)
+	s, criterion := move.subject, c.query.Criterion
+	low, high := findExtremes(move.prices)
+
 	switch {
 	case len(move.prices) == 1:
-		c.addSentence("The only %s price in that period was %s.", s.getInlineName(), c.formatKeyObservation(move.prices[0], s))
-		c.addChangeSince(s, move.prices[0], getLast(series))
-	case c.query.Criterion == interpret.CriterionExtremes:
-		c.addExtremes(move)
-		c.addPriceMove(move)
-	case c.query.Criterion == interpret.CriterionAverage, !isOngoing && c.query.Criterion != interpret.CriterionMovement:
-		c.addAverage(move)
-		c.addPriceMove(move)
-		c.addExtremes(move)
+		c.addSentence("%s, the only %s price is %s.", opening, s.getInlineName(), c.formatKeyObservation(low, s))
+		c.addChangeSince(s, low, latest)
+	case criterion == interpret.CriterionExtremes:
+		c.addSentence("%s, the high for %s was %s, and the low %s.",
+			opening, s.getInlineName(), c.formatKeyObservation(high, s), c.formatKeyObservation(low, s))
+		distance := c.describeChange(analysis.ComputeChangePct(high.Value, latest.Value), "up", "down", "unchanged")
+		c.addSentence("The latest price, %s, is %s from that high.", c.formatObservation(latest, s), distance)
+	case criterion == interpret.CriterionAverage, !isOngoing && criterion != interpret.CriterionMovement:
+		c.addSentence("%s, the %d published %s prices average %s.",
+			opening, len(move.prices), s.getInlineName(), c.formatKeyPrice(computeAverage(move.prices), s))
+		c.addPriceMove("The price", move)
 	default:
-		c.addPriceMove(move)
-		if len(move.prices) > 2 {
-			c.addExtremes(move)
-		}
+		c.addPriceMove(s.Name, move)
 	}
-	return nil
+	if len(move.prices) > 2 && criterion != interpret.CriterionExtremes {
+		c.addSentence("The high was %s, and the low %s.", c.formatObservation(high, s), c.formatObservation(low, s))
+	}
 }
 
 func (c *composer) describePriceOn(s subject, series analysis.Series, date calendar.Date) {
@@ -91,22 +102,12 @@ func (c *composer) addChangeSince(s subject, base, latest analysis.Observation) 
 	}
 }
 
-func (c *composer) addPriceMove(move priceMove) {
-	c.addSentence("%s %s from %s to %s.", move.Name, c.describeChange(move.changePct, "rose", "fell", "ended flat, going"),
+func (c *composer) addPriceMove(noun string, move priceMove) {
+	c.addSentence("%s %s from %s to %s.", noun, c.describeChange(move.changePct, "rose", "fell", "ended flat, going"),
 		c.formatObservation(move.prices[0], move.subject), c.formatKeyObservation(getLast(move.prices), move.subject))
 }
 
-func (c *composer) addExtremes(move priceMove) {
-	low, high := findExtremes(move.prices)
-	formatExtreme := c.formatObservation
-	if c.query.Criterion == interpret.CriterionExtremes {
-		formatExtreme = c.formatKeyObservation
-	}
-	c.addSentence("The high of the period was %s, and the low %s.", formatExtreme(high, move.subject), formatExtreme(low, move.subject))
-}
-
-func (c *composer) addAverage(move priceMove) {
-	values := mapSlice(move.prices, func(price analysis.Observation) decimal.Decimal { return decimal.NewFromFloat(price.Value) })
-	c.addSentence("%s averaged %s over the %s of that period.", move.Name,
-		c.formatKeyPrice(decimal.Avg(values[0], values[1:]...).InexactFloat64(), move.subject), formatCount(len(values), "published price"))
+func computeAverage(prices analysis.Series) float64 {
+	values := mapSlice(prices, func(price analysis.Observation) decimal.Decimal { return decimal.NewFromFloat(price.Value) })
+	return decimal.Avg(values[0], values[1:]...).InexactFloat64()
 }

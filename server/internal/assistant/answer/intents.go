@@ -8,10 +8,7 @@ import (
 	"sheaf/server/internal/oapi"
 )
 
-const (
-	maxTitleLength    = 60
-	maxLabelNameCount = 3
-)
+const maxTitleLength = 60
 
 // intentHandler composes the answers of one intent. compose runs only after the
 // preconditions that the other fields state.
@@ -68,19 +65,12 @@ func (c *composer) formatLabel() string {
 
 // formatTitle returns "Corn outlook", or the start of question if it names no commodity.
 func (c *composer) formatTitle(question string) string {
-	if names := c.formatNamedSubjects(); names != "" && len(c.query.CommodityCodes) <= maxLabelNameCount {
+	if names := c.formatNamedSubjects(); names != "" {
 		return names + " " + intentHandlers[c.query.Intent].titleNoun
 	}
 	return capitalize(truncateText(question, maxTitleLength))
 }
 
 func (c *composer) formatNamedSubjects() string {
-	named := c.findSubjects(c.query.CommodityCodes)
-	if len(named) <= maxLabelNameCount {
-		return capitalize(joinNames(named))
-	}
-	if len(filterSlice(named, func(s subject) bool { return s.Category != named[0].Category })) == 0 {
-		return capitalize(string(named[0].Category))
-	}
-	return formatCount(len(named), "market")
+	return capitalize(summarizeNames(c.findSubjects(c.query.CommodityCodes)))
 }

@@ -23,7 +23,7 @@ func (c *composer) composeKeyDates(ctx context.Context) error {
 	for _, date := range takeFirst(dates, maxListedDateCount) {
 		tags := ""
 		if len(date.CommodityCodes) > 0 && len(c.subjects) > 1 {
-			tags = " (" + joinNames(c.findSubjects(date.CommodityCodes)) + ")"
+			tags = " (" + summarizeNames(c.findSubjects(date.CommodityCodes)) + ")"
 		}
 		c.addListItem("%s: %s%s", emphasize(date.Date.Time().Format("Mon ")+c.formatDate(date.Date)), truncateText(date.Label, maxQuoteLength), tags)
 	}

@@ -45,7 +45,7 @@ func (c *composer) composeLastPrice(ctx context.Context) error {
 }
 
 func (c *composer) listLastPrices(ctx context.Context) error {
-	c.addSentence("The last prices of %s:", c.describeScope())
+	c.addSentence("The last prices for %s:", c.describeScope())
 	for _, s := range c.subjects {
 		latest, isFound, err := c.findLatestPrice(ctx, s)
 		if err != nil {

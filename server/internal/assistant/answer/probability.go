@@ -23,12 +23,9 @@ func (c *composer) composeProbability(ctx context.Context) error {
 	} else {
 		targets = mapSlice(slices.Sorted(slices.Values(s.forecast.Horizons)), func(weeks int) target { return c.findTarget(s, weeks) })
 	}
-	chances := mapSlice(targets, func(t target) string {
-		return formatChance(t.Point, level.price, c.query.Threshold.IsBelow) + " on " + c.formatDate(t.Date)
-	})
 	last := getLast(targets)
 	c.addSentence("The chance that %s %s %s%s is %s.",
-		appendVerb(s.getInlineName(), "is", "are"), c.getOperator(), level.priceText, level.origin, joinList(chances))
+		appendVerb(s.getInlineName(), "is", "are"), c.getOperator(), level.priceText, level.origin, c.describeChances(targets, level.price))
 	c.addSentence("The median for %s is %s, with an 80%% range of %s.",
 		c.formatDate(last.Date), c.FormatPrice(last.P50, s.Commodity), c.formatRange(last))
 	c.addSentence("This is the chance on the date itself, not of touching that price before it.")
@@ -42,6 +39,14 @@ func (c *composer) composeProbability(ctx context.Context) error {
 	}
 	c.addSuggestions(questionDrivers, questionAccuracy)
 	return nil
+}
+
+func (c *composer) describeChances(targets []target, price float64) string {
+	getChance := func(t target) string { return formatChance(t.Point, price, c.query.Threshold.IsBelow) }
+	if chances := slices.Compact(mapSlice(targets, getChance)); len(chances) == 1 {
+		return chances[0] + " on " + joinList(mapSlice(targets, func(t target) string { return c.formatDate(t.Date) }))
+	}
+	return joinList(mapSlice(targets, func(t target) string { return getChance(t) + " on " + c.formatDate(t.Date) }))
 }
 
 func (c *composer) getOperator() string {

@@ -77,7 +77,7 @@ func (c *composer) rankChanges(nounPrefix, chartTitle string, entries []rankingE
 
 	switch {
 	case c.query.Criterion == "":
-		c.addSentence("These markets show %s and %s.",
+		c.addSentence("These %s show %s and %s.", formatCount(len(entries), "market"),
 			emphasize(formatCount(countEntries(entries, 1), nounPrefix+"rise")), emphasize(formatCount(countEntries(entries, -1), "fall")))
 		addLeader(first, selectBySign(first.valuePct, "largest", "smallest", "smallest"))
 		addLeader(last, selectBySign(last.valuePct, "smallest", "largest", "smallest"))
@@ -113,7 +113,7 @@ func (c *composer) addRunnersUp(entries []rankingEntry, formatValue func(float64
 		return entry.getInlineName() + " (" + formatValue(entry.valuePct) + ")"
 	})
 	if len(runnersUp) > 0 {
-		c.addSentence("It is followed by %s.", joinList(runnersUp))
+		c.addSentence("Next in line: %s.", joinList(runnersUp))
 	}
 }
 

@@ -2,6 +2,7 @@ package answer
 
 import (
 	"math"
+	"slices"
 	"strconv"
 	"strings"
 	"time"
@@ -11,6 +12,8 @@ import (
 	"sheaf/server/internal/calendar"
 	"sheaf/server/internal/format"
 )
+
+const maxListedNameCount = 3
 
 // emphasize marks a key figure.
 func emphasize(text string) string { return "**" + text + "**" }
@@ -61,6 +64,28 @@ func (s subject) getInlineName() string {
 		return lowerName
 	}
 	return s.Name
+}
+
+// inlineDriverName returns a driver's name for use inside a sentence: "export
+// demand", but "Ukraine exports".
+func inlineDriverName(name string) string {
+	lowerName := strings.ToLower(name)
+	if firstWord, _, _ := strings.Cut(lowerName, " "); name == capitalize(lowerName) && interpret.IsOrdinaryWord(firstWord) {
+		return lowerName
+	}
+	return name
+}
+
+// summarizeNames returns up to three names, or else their category or count.
+func summarizeNames(subjects []subject) string {
+	switch {
+	case len(subjects) <= maxListedNameCount:
+		return joinNames(subjects)
+	case !slices.ContainsFunc(subjects, func(s subject) bool { return s.Category != subjects[0].Category }):
+		return string(subjects[0].Category)
+	default:
+		return formatCount(len(subjects), "market")
+	}
 }
 
 func (s subject) formatUnit() string { return format.PriceUnit(s.Currency, s.Unit) }

@@ -10,12 +10,12 @@ import (
 	"sheaf/server/internal/oapi"
 )
 
-var (
+const (
 	epochCount          = 8
-	initialLearningRate = 2.0
+	initialLearningRate = 1.5
 	// dropoutRate is the share of features hidden in each training step, so
 	// that no intent depends on a single word.
-	dropoutRate = 0.3
+	dropoutRate = 0.2
 )
 
 // intentFollowUp is the class of fragments such as "and corn?", which keep the

@@ -20,6 +20,8 @@ type durationEntity struct {
 	dayCount, monthCount float64
 	// isPast marks "last 4 weeks" and "4 weeks ago"; isPoint marks only the latter.
 	isPast, isPoint bool
+	// isCalendarUnit marks "last month" and "last quarter", unlike "the last month".
+	isCalendarUnit bool
 }
 
 var timeUnits = map[string]durationEntity{
@@ -52,8 +54,10 @@ func matchDuration(tokens tokenList, start int) (token, int) {
 		return token{}, 0
 	}
 	duration := durationEntity{dayCount: unit.dayCount * count, monthCount: unit.monthCount * count}
-	duration.isPoint = tokens.at(unitIndex+1).is("ago", "back", "earlier")
+	duration.isPoint = tokens.at(unitIndex+1).is("ago", "back", "earlier") ||
+		(previous.is("before") || tokens.at(unitIndex+1).is("before")) && tokens.hasConcept("past")
 	duration.isPast = duration.isPoint || previous.is("last", "past", "previous", "trailing", "prior", "recent")
+	duration.isCalendarUnit = !isNumber && unit.monthCount > 0 && previous.is("last") && !tokens.at(start-2).is("the", "since", "than", "versus", "on")
 
 	name := durationPlaceholder
 	if unit.monthCount == 12 && count > 2 && !duration.isPoint {
@@ -75,10 +79,13 @@ func (d durationEntity) countWeeks() int {
 }
 
 func (d durationEntity) resolvePastPeriod(today calendar.Date) Period {
+	if d.isCalendarUnit {
+		return findCalendarPeriod(findCalendarPeriod(today, d.monthCount).Start.AddDays(-1), d.monthCount)
+	}
 	wholeMonths, monthFraction := math.Modf(d.monthCount)
 	start := calendar.DateOf(today.Time().AddDate(0, -int(wholeMonths), -int(d.dayCount+30*monthFraction)))
 	if d.isPoint {
-		return Period{start, start}
+		return newDayPeriod(start)
 	}
 	return Period{start, today}
 }

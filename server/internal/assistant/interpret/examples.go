@@ -3,13 +3,18 @@ package interpret
 import (
 	"slices"
 	"strings"
+	"time"
 
+	"sheaf/server/internal/calendar"
 	"sheaf/server/internal/oapi"
 )
 
 // distractorInterval selects the examples that are also trained with a
 // background sentence in front: every distractorInterval-th one.
-var distractorInterval = 5
+const distractorInterval = 5
+
+// exampleDate is the date on which the examples are asked.
+var exampleDate = calendar.NewDate(2027, time.January, 1)
 
 type example struct {
 	intent oapi.Intent
@@ -63,7 +68,7 @@ func buildTrainingSet(vocabulary *vocabulary, examples []example) []labeledFeatu
 	markets := vocabulary.indexMarkets(nil)
 	var trainingSet []labeledFeatures
 	addSample := func(intent oapi.Intent, words []string) {
-		trainingSet = append(trainingSet, labeledFeatures{intent, extractFeatures(vocabulary.parseWords(words, markets))})
+		trainingSet = append(trainingSet, labeledFeatures{intent, extractFeatures(vocabulary.parseWords(words, markets, exampleDate))})
 	}
 	for index, example := range examples {
 		addSample(example.intent, example.words)

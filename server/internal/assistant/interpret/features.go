@@ -7,11 +7,12 @@ import (
 
 // Relative feature values. Concepts have the highest, because they carry over
 // to synonyms that no example contains.
-var (
+const (
 	wordScale        = 1.0
-	bigramScale      = 0.7
+	bigramScale      = 0.6
 	conceptScale     = 1.6
-	conceptPairScale = 0.6
+	conceptPairScale = 0.7
+	rareWordScale    = 1.2
 	structureScale   = 1.2
 )
 
@@ -35,6 +36,9 @@ func extractFeatures(parsed parsedText) featureVector {
 			for _, concept := range token.concepts {
 				conceptWeights.add(concept, segment.weight)
 			}
+			if token.isRare {
+				conceptWeights.add("rare_word", segment.weight*rareWordScale/conceptScale)
+			}
 			previous = token
 		}
 		features.add(previous.stem+" $", segment.weight*bigramScale)
@@ -54,17 +58,21 @@ func extractFeatures(parsed parsedText) featureVector {
 }
 
 func getWordClass(t token) string {
-	if len(t.concepts) == 0 {
+	switch {
+	case len(t.concepts) > 0:
+		return "#" + t.concepts[0]
+	case t.isRare:
+		return "#rare_word"
+	default:
 		return t.stem
 	}
-	return "#" + t.concepts[0]
 }
 
 // describeStructure returns properties of the whole question that no single
 // token shows.
 func describeStructure(parsed parsedText) []string {
 	var subjects []string
-	for _, commodity := range listEntities[commodityEntity](parsed.findSegment(commodityPlaceholder, groupPlaceholder)) {
+	for _, commodity := range listEntities[commodityEntity](parsed.findSubjects()) {
 		subjects = appendDistinct(subjects, commodity.key)
 	}
 	properties := []string{"subject_count_" + strconv.Itoa(min(len(subjects), 2))}

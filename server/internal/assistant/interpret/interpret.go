@@ -7,6 +7,7 @@
 package interpret
 
 import (
+	"slices"
 	"sync"
 
 	"sheaf/server/internal/calendar"
@@ -69,25 +70,34 @@ func TrainModel() { loadModel() }
 // ParseQuestion interprets input.Question. It is safe for concurrent use.
 func ParseQuestion(input Input) Result {
 	model := loadModel()
-	parsed := model.vocabulary.parseText(input.Question, model.vocabulary.indexMarkets(input.Markets))
+	parsed := model.vocabulary.parseText(input.Question, model.vocabulary.indexMarkets(input.Markets), input.Today)
 	predictions := model.classifier.predict(extractFeatures(parsed))
 	query := buildQuery(parsed, predictions[0].intent, input)
+	confidence := sumProbabilities(predictions, predictions[0].intent, query.Intent, intentFollowUp)
 	unsupported := Query{Intent: oapi.IntentUnsupported}
-	uncoveredName := parsed.findUncoveredName()
 
 	switch {
-	case query.Intent == oapi.IntentHelp && predictions[0].probability >= minConfidence:
+	case query.Intent == oapi.IntentHelp && confidence >= minConfidence:
 		return Result{Query: query, Context: input.Previous, HelpTopic: parsed.helpTopic}
 	case query.Intent == oapi.IntentUnsupported:
 		return Result{Query: unsupported, Context: input.Previous}
 	case isAboutOtherSubject(parsed, query, predictions[0].intent):
 		query.CommodityCodes, query.IsGroup, query.Threshold = nil, false, Threshold{}
-		return Result{Query: unsupported, Context: query, UncoveredName: uncoveredName}
-	case predictions[0].probability < minConfidence:
+		return Result{Query: unsupported, Context: query, UncoveredName: findUncoveredName(parsed.findSubjects())}
+	case confidence < minConfidence:
 		subject := Query{CommodityCodes: query.CommodityCodes, IsGroup: query.IsGroup}
 		candidates := []oapi.Intent{query.Intent, predictions[1].intent, predictions[2].intent}
 		return Result{Query: unsupported, Context: subject, Candidates: candidates}
 	default:
-		return Result{Query: query, Context: query, UncoveredName: uncoveredName, Keywords: parsed.findKeywords()}
+		return Result{Query: query, Context: query, UncoveredName: findUncoveredName(parsed.getRequest()), Keywords: parsed.findKeywords()}
 	}
+}
+
+func sumProbabilities(predictions []prediction, intents ...oapi.Intent) (sum float64) {
+	for _, prediction := range predictions {
+		if slices.Contains(intents, prediction.intent) {
+			sum += prediction.probability
+		}
+	}
+	return sum
 }

@@ -102,6 +102,15 @@ func (m *marketIndex) matchName(tokens tokenList, start int) (token, int) {
 	}
 }
 
+// matchNameExceptCurrency leaves "euro" alone, which is a driver only outside a price.
+func (m *marketIndex) matchNameExceptCurrency(tokens tokenList, start int) (token, int) {
+	replacement, end := m.matchName(tokens, start)
+	if _, currencyEnd := m.vocabulary.currencies.matchStems(tokens, start); currencyEnd == end {
+		return token{}, 0
+	}
+	return replacement, end
+}
+
 // listCodes returns the published commodities whose code or category is one of
 // the space-separated members.
 func (m *marketIndex) listCodes(members string) []string {

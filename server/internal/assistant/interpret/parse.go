@@ -3,6 +3,8 @@ package interpret
 import (
 	"slices"
 	"strings"
+
+	"sheaf/server/internal/calendar"
 )
 
 // parsedText is a question after entity extraction.
@@ -12,23 +14,25 @@ type parsedText struct {
 	helpTopic string
 }
 
-func (v *vocabulary) parseText(text string, markets *marketIndex) parsedText {
+func (v *vocabulary) parseText(text string, markets *marketIndex, today calendar.Date) parsedText {
 	var words []string
 	for _, word := range splitWords(text) {
 		words = append(words, v.speller.correctWord(word, markets.newWords)...)
 	}
-	return v.parseWords(words, markets)
+	return v.parseWords(words, markets, today)
 }
 
-func (v *vocabulary) parseWords(words []string, markets *marketIndex) parsedText {
+func (v *vocabulary) parseWords(words []string, markets *marketIndex, today calendar.Date) parsedText {
 	tokens := v.applyRewrites(v.newTokens(words))
 	v.tagConcepts(tokens)
 	helpTopic := v.findHelpTopic(tokens)
 	for _, match := range []matcher{
-		matchNumber, matchPercent, matchDuration, v.matchPrice, matchDate, matchDatePart, markets.matchName,
+		markets.matchNameExceptCurrency, matchNumber, matchPercent, matchDuration, v.matchPrice,
+		newDateMatcher(today), matchDatePart, markets.matchName,
 	} {
 		tokens = tokens.replaceMatches(match)
 	}
+	v.markRareWords(tokens)
 	tokens = removeNegatedClauses(tokens.replaceMatches(matchSelfCorrection))
 	return parsedText{segments: splitSegments(tokens), helpTopic: helpTopic}
 }
@@ -64,6 +68,14 @@ func (v *vocabulary) tagConcepts(tokens tokenList) {
 			tokens[start].concepts = append(slices.Clone(concepts), "past")
 		}
 		start = max(end, start+1)
+	}
+}
+
+// markRareWords treats a word that only one example has like an unknown word, so
+// that the classifier learns what unknown words imply.
+func (v *vocabulary) markRareWords(tokens tokenList) {
+	for index, token := range tokens {
+		tokens[index].isRare = len(token.concepts) == 0 && isAlphabetic(token.text) && v.stemPriorities[token.stem] <= examplePriority
 	}
 }
 

@@ -35,6 +35,8 @@ type Period struct {
 	End   calendar.Date `json:"end"`
 }
 
+func newDayPeriod(date calendar.Date) Period { return Period{date, date} }
+
 // SelectTargetDate returns the one date that represents the period: its
 // midpoint, or its end if it includes today.
 func (p Period) SelectTargetDate(today calendar.Date) calendar.Date {
@@ -49,7 +51,7 @@ func (p Period) Contains(date calendar.Date) bool {
 	return !date.Before(p.Start) && !date.After(p.End)
 }
 
-// Threshold is the price level of a probability question, as typed. At most
+// Threshold is the price level of a probability or advice question, as typed. At most
 // one of Price, ChangePct and IsBudget is set.
 type Threshold struct {
 	Price    float64   `json:"price,omitempty"`
@@ -62,7 +64,7 @@ type Threshold struct {
 	IsBelow  bool `json:"isBelow,omitempty"`
 }
 
-// Criterion is the quantity that a ranking, comparison or history question asks about.
+// Criterion is the aspect of prices that a question asks about.
 type Criterion string
 
 // The criteria. The zero value asks for an overview.

@@ -28,6 +28,9 @@ func buildQuery(parsed parsedText, class oapi.Intent, input Input) Query {
 	if class == intentFollowUp {
 		query.Intent = resolveFollowUpIntent(parsed, input.Previous)
 	}
+	if class == oapi.IntentHistory && hasOnlyFutureTime(parsed) {
+		query.Intent = oapi.IntentForecast
+	}
 	if query.Intent == oapi.IntentHelp || query.Intent == oapi.IntentUnsupported {
 		return query
 	}
@@ -42,13 +45,17 @@ func buildQuery(parsed parsedText, class oapi.Intent, input Input) Query {
 	switch query.Intent {
 	case oapi.IntentProbability:
 		query.resolveThreshold(parsed, inherited, input.Markets)
+	case oapi.IntentAdvice:
+		if price, isFound := findPrice(parsed); isFound {
+			query.Threshold = newThreshold(price, query.CommodityCodes, input.Markets)
+		}
 	case oapi.IntentReaction:
 		query.resolveShock(parsed, inherited, listDriverNames(input.Markets, query.CommodityCodes))
 	case oapi.IntentDrivers:
 		query.Driver = findDriver(parsed.getRequest(), listDriverNames(input.Markets, query.CommodityCodes))
 	case oapi.IntentSeasonal:
 		query.Years = cmp.Or(findYears(parsed), inherited.Years)
-	case oapi.IntentRanking, oapi.IntentComparison, oapi.IntentHistory:
+	case oapi.IntentForecast, oapi.IntentRanking, oapi.IntentComparison, oapi.IntentHistory:
 		query.Criterion = findCriterion(parsed.getRequest(), query.Intent)
 		if class == intentFollowUp && query.Intent == inherited.Intent {
 			query.Criterion = cmp.Or(query.Criterion, inherited.Criterion)
@@ -57,6 +64,12 @@ func buildQuery(parsed parsedText, class oapi.Intent, input Input) Query {
 		query.Assessment = findAssessment(parsed.getRequest())
 	}
 	return query
+}
+
+// hasOnlyFutureTime detects "oats in March": a date with no sign of the past is the next one.
+func hasOnlyFutureTime(parsed parsedText) bool {
+	return parsed.hasConcept(datePlaceholder) &&
+		!parsed.hasConcept(pastDurationPlaceholder, "past", "since", "history", "previous", "change", "extreme", "average", "outcome", "now")
 }
 
 // resolveFollowUpIntent keeps the previous intent unless the fragment has an
@@ -77,6 +90,7 @@ func resolveFollowUpIntent(parsed parsedText, previous Query) oapi.Intent {
 	case isPast && isPrevious(oapi.IntentForecast, oapi.IntentLastPrice, oapi.IntentDrivers, ""):
 		return oapi.IntentHistory
 	case hasTime && !isPast && isPrevious(oapi.IntentLastPrice, oapi.IntentDrivers, ""),
+		hasTime && !isPast && parsed.hasConcept(commodityPlaceholder) && !parsed.hasConcept("continuation") && len(previous.CommodityCodes) > 0,
 		hasTime && parsed.hasConcept("future") && !usesHorizon(previous.Intent):
 		return oapi.IntentForecast
 	case previous.Intent != "":
@@ -110,6 +124,8 @@ func findCriterion(request tokenList, intent oapi.Intent) Criterion {
 	isInverted := request.hasConcept("least")
 	hasUp, hasDown := request.hasConcept("up", "bullish"), request.hasConcept("down", "bearish")
 	switch {
+	case intent == oapi.IntentForecast && request.hasConcept("bound", "uncertain", "stable"):
+		return CriterionUncertainty
 	case intent == oapi.IntentHistory && request.hasConcept("extreme"):
 		return CriterionExtremes
 	case intent == oapi.IntentHistory && request.hasConcept("average"):

@@ -79,12 +79,12 @@ func toggleCodes(current, named []string) []string {
 // the provider does not publish, so that no other commodity may stand in for it.
 func isAboutOtherSubject(parsed parsedText, query Query, class oapi.Intent) bool {
 	request := parsed.getRequest()
-	subjects := parsed.findSegment(commodityPlaceholder, groupPlaceholder)
+	subjects := parsed.findSubjects()
 	codes, _ := listNamedCodes(subjects)
 	isAboutPrice := NeedsCommodity(query.Intent) || query.Intent == oapi.IntentLastPrice
 	switch {
 	case query.Intent == oapi.IntentComparison && len(codes) == 1:
-		return parsed.findUncoveredName() != ""
+		return findUncoveredName(subjects) != ""
 	case len(codes) > 0 || request.hasConcept("all_markets"):
 		return false
 	case query.Driver != "" && !parsed.hasConcept(driverPlaceholder):
@@ -106,19 +106,24 @@ func hasUnknownSubject(request tokenList, canInherit bool) bool {
 	for index, token := range request {
 		isSubjectPosition := request.at(index-1).is("of", "for", "about", "on", "and") ||
 			request.at(index+1).hasConcept("price", "forecast") || len(request) <= 2
-		if token.isUnknown && (!canInherit || isSubjectPosition) && !request.hasConcept("pronoun") {
+		if token.isUnknown && (!canInherit || token.isRare && isSubjectPosition) && !request.hasConcept("pronoun") {
 			return true
 		}
 	}
 	return false
 }
 
-// findUncoveredName returns the first uncovered commodity among the question's subjects.
-func (p parsedText) findUncoveredName() string {
-	for _, entity := range listEntities[commodityEntity](p.findSegment(commodityPlaceholder, groupPlaceholder)) {
+// findUncoveredName returns the first uncovered commodity in tokens, or "".
+func findUncoveredName(tokens tokenList) string {
+	for _, entity := range listEntities[commodityEntity](tokens) {
 		if len(entity.codes) == 0 {
 			return entity.text
 		}
 	}
 	return ""
+}
+
+// findSubjects returns the highest-weighted segment that names a commodity or a group.
+func (p parsedText) findSubjects() tokenList {
+	return p.findSegment(commodityPlaceholder, groupPlaceholder)
 }

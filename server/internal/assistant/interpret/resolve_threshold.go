@@ -19,7 +19,7 @@ func (q *Query) resolveThreshold(parsed parsedText, inherited Query, markets []M
 
 	switch {
 	case hasPrice:
-		q.Threshold = Threshold{Price: selectReading(price, q.CommodityCodes, markets), Unit: price.unit, Currency: price.currency}
+		q.Threshold = newThreshold(price, q.CommodityCodes, markets)
 	case len(percents) > 0:
 		isBelow, hasDirection = percents[0].sign < 0 || request.hasConcept("down") || isBelow && !request.hasConcept("up"), true
 		q.Threshold.ChangePct = new(percents[0].value)
@@ -68,20 +68,17 @@ func findThresholdDirection(parsed parsedText) (isBelow, isFound bool) {
 	return false, false
 }
 
-// selectReading decides whether "1.850" is 1850 or 1.85: by the typed unit, or
+// newThreshold decides whether "1.850" is 1850 or 1.85: by the typed unit, or
 // else by which is nearer to the commodity's last price.
-func selectReading(price priceEntity, codes []string, markets []Market) float64 {
-	if price.decimalValue == 0 {
-		return price.value
-	}
+func newThreshold(price priceEntity, codes []string, markets []Market) Threshold {
 	isDecimal := price.unit == oapi.UnitKg || price.unit == oapi.UnitLb || price.unit == oapi.UnitBu
 	for _, market := range markets {
 		if price.unit == "" && market.LastPrice > 0 && slices.Contains(codes, market.Code) {
 			isDecimal = market.LastPrice < math.Sqrt(price.value*price.decimalValue)
 		}
 	}
-	if isDecimal {
-		return price.decimalValue
+	if isDecimal && price.decimalValue > 0 {
+		price.value = price.decimalValue
 	}
-	return price.value
+	return Threshold{Price: price.value, Unit: price.unit, Currency: price.currency}
 }

@@ -2,6 +2,7 @@ package interpret
 
 import (
 	"slices"
+	"time"
 
 	"sheaf/server/internal/calendar"
 	"sheaf/server/internal/oapi"
@@ -19,11 +20,18 @@ func (q *Query) resolveTime(parsed parsedText, class oapi.Intent, inherited Quer
 		if q.readDuration(segment.tokens, isRequest, today) {
 			return
 		}
+		if q.Intent == oapi.IntentBriefing {
+			break // Only "last week" or "2 weeks ago" in the request selects an earlier briefing.
+		}
 		canUseDate := isRequest || NeedsCommodity(q.Intent) && !segment.tokens.hasConcept("this_week")
 		isOtherTense := index > 0 && !q.IsPast && segment.tokens.hasConcept("past", "since")
 		if canUseDate && !isOtherTense && q.readDates(segment.tokens, today) {
 			return
 		}
+	}
+	if q.IsPast && parsed.getRequest().hasConcept("all_time") {
+		q.Period = &Period{calendar.NewDate(1900, time.January, 1), today}
+		return
 	}
 	isSameKind := q.Intent == inherited.Intent || usesHorizon(q.Intent) && usesHorizon(inherited.Intent) &&
 		q.Intent != oapi.IntentKeyDates && inherited.Intent != oapi.IntentKeyDates
@@ -51,7 +59,7 @@ func (q *Query) readDuration(tokens tokenList, isRequest bool, today calendar.Da
 	}
 	for _, duration := range slices.Backward(listEntities[durationEntity](tokens)) {
 		switch {
-		case q.IsPast && (isRequest || duration.isPast && q.Intent == oapi.IntentHistory):
+		case q.IsPast && (isRequest && duration.isPast || (isRequest || duration.isPast) && NeedsCommodity(q.Intent)):
 			q.Period = new(duration.resolvePastPeriod(today))
 			return true
 		case !q.IsPast && !duration.isPast:

@@ -13,7 +13,8 @@ const (
 
 	// minPreambleLength is the token count from which the start of a sentence
 	// is separated from a request that follows in the same sentence.
-	minPreambleLength = 5
+	minPreambleLength  = 5
+	maxSignatureLength = 4
 )
 
 // segment is a sentence or a clause with its influence on the interpretation.
@@ -55,8 +56,8 @@ func removeCourtesies(tokens tokenList) tokenList {
 	return remaining
 }
 
-// splitSentences omits sentences without any concept, such as a signature,
-// unless all are like that.
+// splitSentences omits short sentences without any concept, such as a
+// signature, unless all are like that.
 func splitSentences(tokens tokenList) []tokenList {
 	var sentences []tokenList
 	start, isMeaningful := 0, hasAnyConcept(tokens)
@@ -64,7 +65,7 @@ func splitSentences(tokens tokenList) []tokenList {
 		if index == start && token.endsClause() {
 			start++
 		} else if token.endsSentence() || index == len(tokens)-1 {
-			if sentence := tokens[start : index+1]; !isMeaningful || hasAnyConcept(sentence) {
+			if sentence := tokens[start : index+1]; !isMeaningful || hasAnyConcept(sentence) || len(sentence) > maxSignatureLength {
 				sentences = append(sentences, sentence)
 			}
 			start = index + 1

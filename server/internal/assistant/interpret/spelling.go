@@ -11,6 +11,8 @@ import (
 const (
 	minLengthForOneEdit  = 4
 	minLengthForTwoEdits = 7
+	minSplitLength       = 2
+	minFrequentPriority  = 30
 )
 
 // speller corrects typos to known words. It never changes a dictionary word,
@@ -44,17 +46,15 @@ func (s *speller) addWord(word string, priority int) {
 // correctWord returns the nearest known or published word, or two words if a
 // space is missing, or else word itself.
 func (s *speller) correctWord(word string, publishedWords []string) []string {
-	if len(word) < minLengthForOneEdit || s.isKnown(word) || !isAlphabetic(word) || slices.Contains(publishedWords, word) {
-		return []string{word}
-	}
-	if _, isInDictionary := slices.BinarySearch(s.sortedDictionary, word); isInDictionary {
+	if len(word) < minLengthForOneEdit || s.isKnown(word) || !isAlphabetic(word) ||
+		s.isInDictionary(word) || slices.Contains(publishedWords, word) {
 		return []string{word}
 	}
 	if nearest := s.findNearestWord(word, publishedWords, 1); nearest != "" {
 		return []string{nearest}
 	}
-	for index := minLengthForOneEdit - 1; index <= len(word)-minLengthForOneEdit; index++ {
-		if s.isKnown(word[:index]) && s.isKnown(word[index:]) {
+	for index := minSplitLength; index <= len(word)-minSplitLength; index++ {
+		if s.isFrequent(word[:index]) && s.isFrequent(word[index:]) {
 			return []string{word[:index], word[index:]}
 		}
 	}
@@ -66,9 +66,18 @@ func (s *speller) correctWord(word string, publishedWords []string) []string {
 	return []string{word}
 }
 
+func (s *speller) isInDictionary(word string) bool {
+	_, isFound := slices.BinarySearch(s.sortedDictionary, word)
+	return isFound
+}
+
 func (s *speller) isKnown(word string) bool {
 	_, exists := s.candidateIndexes[word]
 	return exists
+}
+
+func (s *speller) isFrequent(word string) bool {
+	return s.isKnown(word) && s.candidates[s.candidateIndexes[word]].priority >= minFrequentPriority
 }
 
 // findNearestWord returns the word of the highest priority within maxDistance
@@ -98,4 +107,11 @@ func computeLetterMask(word string) (mask uint32) {
 		mask |= 1 << (letter % 32)
 	}
 	return mask
+}
+
+// IsOrdinaryWord reports whether the lower-case word is English and not also the name of a region.
+func IsOrdinaryWord(word string) bool {
+	vocabulary := loadModel().vocabulary
+	concepts, _ := vocabulary.concepts.matchStems(vocabulary.newTokens([]string{word}), 0)
+	return vocabulary.speller.isInDictionary(word) && !slices.Contains(concepts, "region")
 }

@@ -19,6 +19,8 @@ type token struct {
 	entity any
 	// isUnknown marks a word that occurs in no vocabulary file or example.
 	isUnknown bool
+	// isRare marks an unknown word, or one that occurs in a single example.
+	isRare bool
 }
 
 func newPlaceholder(name string, entity any) token {

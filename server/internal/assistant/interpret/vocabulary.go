@@ -13,7 +13,7 @@ import (
 	"go.yaml.in/yaml/v3"
 )
 
-//go:embed data/vocabulary data/examples data/distractors.txt data/dictionary/words.txt
+//go:embed data/vocabulary data/examples data/distractors.txt data/dictionary/*.txt
 var dataFiles embed.FS
 
 // Spelling priorities: of two equally near words, the higher sum wins.
@@ -26,18 +26,22 @@ const (
 // vocabulary holds the files of data/vocabulary. It is immutable once loaded.
 type vocabulary struct {
 	// stems has an entry for every word of the vocabulary files and examples.
-	stems      map[string]string
-	speller    *speller
-	rewrites   trie[[]string]
-	concepts   trie[string]
-	helpTopics trie[string]
-	currencies trie[string]
-	units      trie[string]
-	names      trie[name]
+	stems          map[string]string
+	stemPriorities map[string]int
+	speller        *speller
+	rewrites       trie[[]string]
+	concepts       trie[string]
+	helpTopics     trie[string]
+	currencies     trie[string]
+	units          trie[string]
+	names          trie[name]
 }
 
 func loadVocabulary(examples []example) *vocabulary {
-	v := &vocabulary{stems: map[string]string{}, speller: newSpeller(readDataFile("dictionary/words.txt"))}
+	v := &vocabulary{
+		stems: map[string]string{}, stemPriorities: map[string]int{},
+		speller: newSpeller(readDataFile("dictionary/words.txt")),
+	}
 	for _, words := range readPhrases("unstemmed") {
 		v.stems[words[0]] = words[0]
 	}
@@ -56,6 +60,9 @@ func loadVocabulary(examples []example) *vocabulary {
 	v.addNames("groups", nameGroup, commodityPriority)
 	v.addNames("drivers", nameDriver, vocabularyPriority)
 	v.addNames("uncovered", nameUncovered, vocabularyPriority)
+	for _, stem := range v.stemWords(strings.Fields(readDataFile("dictionary/common_words.txt"))) {
+		v.stemPriorities[stem] += vocabularyPriority
+	}
 	for _, example := range examples {
 		v.addWords(example.words, examplePriority)
 	}
@@ -73,6 +80,7 @@ func (v *vocabulary) addWords(words []string, priority int) []string {
 	stems := v.stemWords(words)
 	for index, word := range words {
 		v.stems[word] = stems[index]
+		v.stemPriorities[stems[index]] += priority
 		if isAlphabetic(word) {
 			v.speller.addWord(word, priority)
 		}

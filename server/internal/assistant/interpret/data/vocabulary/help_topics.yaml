@@ -1,9 +1,9 @@
 # Phrases by help topic. The answer package has one text per key.
 greeting: hello, hi, hey, good morning, good afternoon, good evening, morning, hallo
-thanks: thanks, thank, cheers, bye, goodbye, great, perfect, got it, understood, appreciated, helpful, merci, danke
+thanks: thanks, thank, cheers, bye, goodbye, great, perfect, got it, understood, appreciated, helpful, merci, danke, ta
 abilities: can you do, can i ask, you help, capabilities, you able, you answer
-quantiles: p10, p90, p25, p75, p 10, p 90, p ten, p ninety, percentile, quantile, 80 % range
-median: p50, p 50, p fifty, median, central path
+quantiles: p10, p90, p25, p75, percentile, quantile, 80 % range
+median: p50, median, central path
 fan_chart: fan, band, shaded, shading, cone, confidence interval, range
 assessment: bullish, bearish, neutral, assessment
 driver: driver, contribution

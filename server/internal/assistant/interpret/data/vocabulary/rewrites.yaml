@@ -17,7 +17,7 @@ you: u
 your: ur
 are: r
 the: teh, hte
-and: adn
+and: adn, n
 for: fro, fr
 about: abt, re, regarding, concerning
 going to: gonna
@@ -73,7 +73,7 @@ january: jan
 february: feb
 march: mar
 june: jun
-july: jul
+july: jul, midsummer
 august: aug
 september: sep, sept
 october: oct
@@ -104,3 +104,16 @@ factory: dairy plant, dairy company, cheese factory, cheese plant, meat plant, m
 product: breakfast cereal, breakfast cereals, cereal bars, cereal bar, pig feed, cattle feed, dairy feed, poultry feed, milk chocolate, ready meals, dairy cows, dairy herd, dairy ration, pig ration, pig rations, dairy rations
 soymeal and rapemeal: soybean and rapeseed meal, soy and rape meal, soya and rape meal, soy and rapeseed meal, soya and rapeseed meal
 rapemeal and soymeal: rapeseed and soybean meal, rape and soy meal, rape and soya meal, rapeseed and soya meal
+rapeseed and rapemeal: rapeseed and its meal, rapeseed and the meal, rape seed and meal, rapeseed and meal, canola and its meal, canola seed and meal
+next 4 weeks: next for weeks
+in 4 weeks: in for weeks
+in 2 months: in to months
+should: shld, shd, shud
+would: wld, wud
+tomorrow: tmrw, tmr
+today: 2day, tdy, tday
+p10: p ten, p 10
+p90: p ninety, p 90
+p50: p fifty, p 50
+p25: p twenty five, p 25
+p75: p seventy five, p 75
