@@ -36,12 +36,6 @@ func (s *Service) ListAllCommodities(ctx context.Context) ([]oapi.Commodity, err
 	return mapSlice(rows, commodityRow.toCommodity), err
 }
 
-// GetCommodity returns one entitled commodity.
-func (s *Service) GetCommodity(ctx context.Context, principal account.Principal, code string) (oapi.Commodity, error) {
-	row, err := s.loadEntitledCommodity(ctx, principal, code)
-	return row.Commodity, err
-}
-
 // SaveCommodity creates or changes a commodity. Its unit and currency are fixed
 // while it has prices or forecasts that are not withdrawn.
 func (s *Service) SaveCommodity(ctx context.Context, code string, input oapi.CommodityInput, isDryRun bool) (oapi.Commodity, error) {

@@ -36,19 +36,6 @@ func (s *Service) ListLatestForecasts(ctx context.Context, principal account.Pri
 	return s.findLatestForecasts(ctx, commodities...)
 }
 
-// FindLatestForecast returns the latest forecast of a commodity, if it has one.
-func (s *Service) FindLatestForecast(ctx context.Context, principal account.Principal, code string) (oapi.Forecast, bool, error) {
-	commodity, err := s.loadEntitledCommodity(ctx, principal, code)
-	if err != nil {
-		return oapi.Forecast{}, false, err
-	}
-	forecasts, err := s.findLatestForecasts(ctx, commodity)
-	if err != nil || len(forecasts) == 0 {
-		return oapi.Forecast{}, false, err
-	}
-	return forecasts[0], true, nil
-}
-
 // FindForecastsOnDates returns the forecast of each key. A key is absent if it
 // has no forecast or its commodity is not entitled.
 func (s *Service) FindForecastsOnDates(ctx context.Context, principal account.Principal, keys []ForecastKey) (map[ForecastKey]oapi.Forecast, error) {

@@ -25,13 +25,6 @@ func (s *Service) GetPriceSeries(ctx context.Context, principal account.Principa
 	return series.SelectRange(from, to), err
 }
 
-// FindPriceOn returns the price on date, as analysis.Series.FindPriceOn defines it.
-func (s *Service) FindPriceOn(ctx context.Context, principal account.Principal, code string, date calendar.Date) (analysis.Observation, bool, error) {
-	series, err := s.loadEntitledSeries(ctx, principal, code, date, date)
-	observation, found := series.FindPriceOn(date)
-	return observation, found, err
-}
-
 // FindLatestPrice returns the last observation of the series.
 func (s *Service) FindLatestPrice(ctx context.Context, principal account.Principal, code string) (analysis.Observation, bool, error) {
 	series, err := s.loadEntitledSeries(ctx, principal, code, maxDate, maxDate)

@@ -49,11 +49,11 @@ func (f fixture) readFigures(code string) ([]oapi.HorizonAccuracy, oapi.Revision
 			horizon.Outcomes[index].ForecastID = uuid.Nil
 		}
 	}
-	latest, _, err := f.FindLatestForecast(f.t.Context(), principal, code)
+	latest, err := f.ListLatestForecasts(f.t.Context(), principal)
 	require.NoError(f.t, err)
 	var revision oapi.Revision
-	if latest.Revision != nil {
-		revision = *latest.Revision
+	if len(latest) > 0 && latest[0].Revision != nil {
+		revision = *latest[0].Revision
 		revision.PreviousForecastID = uuid.Nil
 	}
 	return accuracy.Horizons, revision
