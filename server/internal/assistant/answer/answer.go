@@ -150,7 +150,7 @@ func (c *composer) compose(ctx context.Context) error {
 func (c *composer) selectSubjects() {
 	entitledCodes := filterSlice(c.query.CommodityCodes, c.principal.HasEntitlement)
 	if c.query.IsGroup && len(entitledCodes) > 0 {
-		c.query.CommodityCodes = entitledCodes
+		c.query.CommodityCodes, c.answer.Context.CommodityCodes = entitledCodes, entitledCodes
 	}
 	if len(c.query.CommodityCodes) == 0 && len(c.entitled) == 1 && interpret.NeedsCommodity(c.query.Intent) {
 		c.query.CommodityCodes = []string{c.entitled[0].Code}

@@ -21,7 +21,7 @@ func (c *composer) composeHistory(ctx context.Context) error {
 	}
 	c.addForecastSources(s)
 	c.addSuggestions(questionForecast, questionNews)
-	if period.Start == period.End {
+	if period.IsSingleDay() {
 		c.addLabelDetail(c.formatPeriod(period))
 		c.describePriceOn(s, series, period.Start)
 		return nil

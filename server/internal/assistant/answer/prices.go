@@ -69,7 +69,7 @@ func (c *composer) findPriceMove(s subject, series analysis.Series, period inter
 // its one date. It names the subjects that have fewer than two prices.
 func (c *composer) loadPriceMoves(ctx context.Context) ([]priceMove, interpret.Period, error) {
 	period := c.getPastPeriod()
-	if period.Start == period.End || period.Contains(c.today) {
+	if period.IsSingleDay() || period.Contains(c.today) {
 		period.End = c.today
 	}
 	c.addLabelDetail(c.formatPeriod(period))

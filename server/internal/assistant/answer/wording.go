@@ -140,7 +140,7 @@ func (c *composer) formatDate(date calendar.Date) string {
 func (c *composer) formatPeriod(period interpret.Period) string {
 	year, month, day := period.Start.Time().Date()
 	switch {
-	case period.Start == period.End:
+	case period.IsSingleDay():
 		return c.formatDate(period.Start)
 	case day == 1 && period.End == calendar.NewDate(year, month+1, 0):
 		return period.Start.Time().Format("January 2006")

@@ -40,7 +40,7 @@ func matchDate(tokens tokenList, start int) (token, int) {
 	if tokens[start].is("tomorrow") {
 		return newDateToken(func(today calendar.Date, _ bool) Period { return newDayPeriod(today.AddDays(1)) }, "this_week"), start + 1
 	}
-	for _, match := range []matcher{matchMonthRange, matchWeekday, matchCurrentPeriod, matchYear} {
+	for _, match := range []matcher{matchMonthRange, matchWeekday, matchISOWeek, matchCurrentPeriod, matchYear} {
 		if date, end := match(tokens, start); end > 0 {
 			return date, end
 		}
@@ -78,6 +78,20 @@ func matchWeekday(tokens tokenList, start int) (token, int) {
 		}
 		return newDayPeriod(date)
 	}, "this_week"), start + 1
+}
+
+// matchISOWeek matches "week 12" and "CW 12".
+func matchISOWeek(tokens tokenList, start int) (token, int) {
+	number, isNumber := tokens.at(start + 1).entity.(numberEntity)
+	if !tokens[start].is("week", "cw", "kw") || !isNumber || number.value < 1 || number.value > 53 {
+		return token{}, 0
+	}
+	return newDateToken(func(today calendar.Date, isPast bool) Period {
+		return findOccurrence(func(year int) Period {
+			monday := calendar.ISOWeekStart(year, int(number.value))
+			return Period{monday, monday.AddDays(6)}
+		}, today, isPast, false)
+	}, "iso_week"), start + 2
 }
 
 // matchCurrentPeriod matches "this week", "this month" and "this quarter".

@@ -11,7 +11,7 @@ import (
 
 // distractorInterval selects the examples that are also trained with a
 // background sentence in front: every distractorInterval-th one.
-const distractorInterval = 5
+const distractorInterval = 4
 
 // exampleDate is the date on which the examples are asked.
 var exampleDate = calendar.NewDate(2027, time.January, 1)

@@ -24,7 +24,11 @@ func (f featureVector) add(name string, value float64) { f[name] = max(f[name], 
 func extractFeatures(parsed parsedText) featureVector {
 	features := featureVector{}
 	conceptWeights := featureVector{}
+	isSelfContained := parsed.getRequest().hasConcept(commodityPlaceholder, groupPlaceholder, "all_markets")
 	for _, segment := range parsed.segments {
+		if isSelfContained {
+			segment.weight *= segment.weight // The request needs its background less.
+		}
 		previous := token{stem: "^"}
 		for _, token := range segment.tokens {
 			if token.endsClause() || token.is("the", "a", "an") {

@@ -14,8 +14,12 @@ import (
 	"sheaf/server/internal/oapi"
 )
 
-// minConfidence is the probability below which the best intent is not accepted.
-const minConfidence = 0.3
+// The probabilities below which the best intent is not accepted. A question is
+// unfamiliar if it has an unknown word and does not mention a market.
+const (
+	minConfidence           = 0.3
+	minUnfamiliarConfidence = 0.55
+)
 
 // HelpTopicUnknownTerm is the HelpTopic of a request to define a term that has no topic.
 const HelpTopicUnknownTerm = "unknown_term"
@@ -73,24 +77,32 @@ func ParseQuestion(input Input) Result {
 	parsed := model.vocabulary.parseText(input.Question, model.vocabulary.indexMarkets(input.Markets), input.Today)
 	predictions := model.classifier.predict(extractFeatures(parsed))
 	query := buildQuery(parsed, predictions[0].intent, input)
-	confidence := sumProbabilities(predictions, predictions[0].intent, query.Intent, intentFollowUp)
+	isUnderstood := sumProbabilities(predictions, predictions[0].intent, query.Intent, intentFollowUp) >= getMinConfidence(parsed, query)
 	unsupported := Query{Intent: oapi.IntentUnsupported}
 
 	switch {
-	case query.Intent == oapi.IntentHelp && confidence >= minConfidence:
+	case query.Intent == oapi.IntentHelp && isUnderstood:
 		return Result{Query: query, Context: input.Previous, HelpTopic: parsed.helpTopic}
 	case query.Intent == oapi.IntentUnsupported:
 		return Result{Query: unsupported, Context: input.Previous}
 	case isAboutOtherSubject(parsed, query, predictions[0].intent):
 		query.CommodityCodes, query.IsGroup, query.Threshold = nil, false, Threshold{}
 		return Result{Query: unsupported, Context: query, UncoveredName: findUncoveredName(parsed.findSubjects())}
-	case confidence < minConfidence:
+	case !isUnderstood:
 		subject := Query{CommodityCodes: query.CommodityCodes, IsGroup: query.IsGroup}
 		candidates := []oapi.Intent{query.Intent, predictions[1].intent, predictions[2].intent}
 		return Result{Query: unsupported, Context: subject, Candidates: candidates}
 	default:
 		return Result{Query: query, Context: query, UncoveredName: findUncoveredName(parsed.getRequest()), Keywords: parsed.findKeywords()}
 	}
+}
+
+func getMinConfidence(parsed parsedText, query Query) float64 {
+	hasUnknownWord := slices.ContainsFunc(parsed.getRequest(), func(t token) bool { return t.isUnknown })
+	if hasUnknownWord && len(query.CommodityCodes) == 0 && !parsed.hasConcept("all_markets", "market") && query.Intent != oapi.IntentHelp {
+		return minUnfamiliarConfidence
+	}
+	return minConfidence
 }
 
 func sumProbabilities(predictions []prediction, intents ...oapi.Intent) (sum float64) {

@@ -2,6 +2,7 @@ package interpret
 
 import (
 	"math"
+	"slices"
 	"strconv"
 	"strings"
 )
@@ -16,7 +17,7 @@ const (
 type numberEntity struct {
 	// value is never negative.
 	value float64
-	// decimalValue is the other reading of "1.850" or "1,850", and 0 for an
+	// decimalValue is the other reading of "1.850" or "one eighty", and 0 for an
 	// unambiguous number.
 	decimalValue float64
 	// sign is 1 or -1 if one was typed, and 0 otherwise.
@@ -38,6 +39,9 @@ func matchNumber(tokens tokenList, start int) (token, int) {
 		isPronoun := tokens[start].is("one") && end == start+1 && !tokens.at(end).is("%", "euro") && !isTimeUnit(tokens.at(end))
 		if end == start || isPronoun {
 			return token{}, 0
+		}
+		if number.value >= 100 && !slices.ContainsFunc(tokens[start:end], func(t token) bool { return t.is("hundred", "thousand") }) {
+			number.decimalValue = roundDecimals(number.value / 100)
 		}
 	}
 	if tokens.at(end).is("and") && tokens.at(end+1).is("a") && tokens.at(end+2).is("half") {

@@ -10,8 +10,9 @@ import (
 // parsedText is a question after entity extraction.
 type parsedText struct {
 	// segments are in descending order of weight; the first is the request itself.
-	segments  []segment
-	helpTopic string
+	segments      []segment
+	excludedCodes []string
+	helpTopic     string
 }
 
 func (v *vocabulary) parseText(text string, markets *marketIndex, today calendar.Date) parsedText {
@@ -33,8 +34,9 @@ func (v *vocabulary) parseWords(words []string, markets *marketIndex, today cale
 		tokens = tokens.replaceMatches(match)
 	}
 	v.markRareWords(tokens)
-	tokens = removeNegatedClauses(tokens.replaceMatches(matchSelfCorrection))
-	return parsedText{segments: splitSegments(tokens), helpTopic: helpTopic}
+	tokens, negated := splitNegatedClauses(tokens.replaceMatches(matchSelfCorrection))
+	excludedCodes, _ := listNamedCodes(negated)
+	return parsedText{splitSegments(tokens), excludedCodes, helpTopic}
 }
 
 func (v *vocabulary) newTokens(words []string) tokenList {

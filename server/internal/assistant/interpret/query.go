@@ -46,6 +46,9 @@ func (p Period) SelectTargetDate(today calendar.Date) calendar.Date {
 	return p.Start.AddDays(p.End.DaysSince(p.Start) / 2)
 }
 
+// IsSingleDay reports whether the period is one date.
+func (p Period) IsSingleDay() bool { return p.Start == p.End }
+
 // Contains reports whether date lies in the period.
 func (p Period) Contains(date calendar.Date) bool {
 	return !date.Before(p.Start) && !date.After(p.End)
@@ -92,7 +95,7 @@ func (q Query) ToInterpretation(today calendar.Date) oapi.Interpretation {
 		ShockPct:          q.ShockPct,
 		Years:             omitZero(q.Years),
 	}
-	if q.Period != nil && (!q.IsPast || q.Period.Start == q.Period.End) {
+	if q.Period != nil && (!q.IsPast || q.Period.IsSingleDay()) {
 		interpretation.TargetDate = new(q.Period.SelectTargetDate(today))
 	}
 	if q.Intent == oapi.IntentProbability {

@@ -35,7 +35,7 @@ func buildQuery(parsed parsedText, class oapi.Intent, input Input) Query {
 		return query
 	}
 	var inherited Query
-	isContinued := query.resolveCommodities(parsed, class, input.Previous)
+	isContinued := query.resolveCommodities(parsed, input.Previous)
 	if isContinued || class == intentFollowUp || parsed.getRequest().at(0).hasConcept("continuation") {
 		inherited = input.Previous
 	}
@@ -54,7 +54,7 @@ func buildQuery(parsed parsedText, class oapi.Intent, input Input) Query {
 	case oapi.IntentDrivers:
 		query.Driver = findDriver(parsed.getRequest(), listDriverNames(input.Markets, query.CommodityCodes))
 	case oapi.IntentSeasonal:
-		query.Years = cmp.Or(findYears(parsed), inherited.Years)
+		query.Years = cmp.Or(findYears(parsed, input.Today), inherited.Years)
 	case oapi.IntentForecast, oapi.IntentRanking, oapi.IntentComparison, oapi.IntentHistory:
 		query.Criterion = findCriterion(parsed.getRequest(), query.Intent)
 		if class == intentFollowUp && query.Intent == inherited.Intent {
@@ -93,6 +93,11 @@ func resolveFollowUpIntent(parsed parsedText, previous Query) oapi.Intent {
 		hasTime && !isPast && parsed.hasConcept(commodityPlaceholder) && !parsed.hasConcept("continuation") && len(previous.CommodityCodes) > 0,
 		hasTime && parsed.hasConcept("future") && !usesHorizon(previous.Intent):
 		return oapi.IntentForecast
+	case parsed.hasConcept("now") && !parsed.hasConcept("display") &&
+		len(listEntities[any](parsed.getRequest())) == 0 && isPrevious(oapi.IntentHistory, oapi.IntentForecast):
+		return oapi.IntentLastPrice
+	case parsed.getRequest().at(0).is("just", "only") && isPrevious(oapi.IntentComparison):
+		return oapi.IntentForecast
 	case previous.Intent != "":
 		return previous.Intent
 	case parsed.hasConcept(commodityPlaceholder, groupPlaceholder, "display"):
@@ -117,48 +122,4 @@ func adjustToCommodityCount(query Query, parsed parsedText) oapi.Intent {
 	default:
 		return query.Intent
 	}
-}
-
-// findCriterion returns the criterion of the first matching rule for intent.
-func findCriterion(request tokenList, intent oapi.Intent) Criterion {
-	isInverted := request.hasConcept("least")
-	hasUp, hasDown := request.hasConcept("up", "bullish"), request.hasConcept("down", "bearish")
-	switch {
-	case intent == oapi.IntentForecast && request.hasConcept("bound", "uncertain", "stable"):
-		return CriterionUncertainty
-	case intent == oapi.IntentHistory && request.hasConcept("extreme"):
-		return CriterionExtremes
-	case intent == oapi.IntentHistory && request.hasConcept("average"):
-		return CriterionAverage
-	case intent != oapi.IntentRanking && request.hasConcept("spread"):
-		return CriterionSpread
-	case intent == oapi.IntentHistory && (hasUp || hasDown || request.hasConcept("change")):
-		return CriterionMovement
-	case intent != oapi.IntentRanking:
-		return ""
-	case request.hasConcept("stable") && !isInverted, request.hasConcept("uncertain") && isInverted:
-		return CriterionStability
-	case request.hasConcept("uncertain", "stable") && hasUp == hasDown:
-		return CriterionUncertainty
-	case hasUp != hasDown && hasUp != isInverted:
-		return CriterionRise
-	case hasUp != hasDown:
-		return CriterionFall
-	case request.hasConcept("change") && request.hasConcept("superlative"):
-		return CriterionMovement
-	default:
-		return ""
-	}
-}
-
-// findAssessment returns the assessment that request names, if it names only one.
-func findAssessment(request tokenList) oapi.Assessment {
-	named := slices.DeleteFunc(
-		[]oapi.Assessment{oapi.AssessmentBullish, oapi.AssessmentBearish, oapi.AssessmentNeutral},
-		func(assessment oapi.Assessment) bool { return !request.hasConcept(string(assessment)) },
-	)
-	if len(named) != 1 {
-		return ""
-	}
-	return named[0]
 }

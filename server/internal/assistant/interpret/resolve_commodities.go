@@ -8,38 +8,94 @@ import (
 
 // resolveCommodities sets the commodities that the question names or refers to,
 // and reports whether it continues the previous question.
-func (q *Query) resolveCommodities(parsed parsedText, class oapi.Intent, previous Query) (isContinued bool) {
+func (q *Query) resolveCommodities(parsed parsedText, previous Query) (isContinued bool) {
 	request := parsed.getRequest()
 	if request.hasConcept("all_markets") && !request.hasConcept(commodityPlaceholder, groupPlaceholder) && !NeedsCommodity(q.Intent) {
 		return false
 	}
-	minCount := 1
-	if q.Intent == oapi.IntentComparison {
-		minCount = 2
-	}
-	for _, segment := range parsed.segments {
-		if codes, isGroup := listNamedCodes(segment.tokens); len(codes) > 0 && len(q.CommodityCodes) < minCount {
-			q.CommodityCodes, q.IsGroup = appendDistinct(codes, q.CommodityCodes...), isGroup
-		}
-	}
+	q.readNamedCommodities(parsed)
 
-	namedCount := len(q.CommodityCodes)
-	isComparisonEdit := q.Intent == oapi.IntentComparison && namedCount > 0 && len(previous.CommodityCodes) > 0
+	namedCodes := q.CommodityCodes
+	isComparisonEdit := q.Intent == oapi.IntentComparison && len(namedCodes) > 0 && len(previous.CommodityCodes) > 0
+	isContinued = true
 	switch {
-	case isComparisonEdit && request.hasConcept("replace") && class == intentFollowUp:
-		q.CommodityCodes = toggleCodes(previous.CommodityCodes, q.CommodityCodes)
-	case isComparisonEdit && (namedCount == 1 || request.hasConcept("add") || refersToPrevious(request)):
-		q.CommodityCodes = appendDistinct(slices.Clone(previous.CommodityCodes), q.CommodityCodes...)
-		q.IsGroup = q.IsGroup || previous.IsGroup
-	case namedCount > 0 || request.hasConcept("all_markets"):
-		return false
+	case isComparisonEdit && request.hasConcept("replace") && previous.Intent == oapi.IntentComparison:
+		q.CommodityCodes = toggleCodes(previous.CommodityCodes, namedCodes)
+	case isComparisonEdit && (len(namedCodes) == 1 || request.hasConcept("add") || refersToPrevious(request)):
+		q.CommodityCodes = appendDistinct(slices.Clone(previous.CommodityCodes), namedCodes...)
+	case len(namedCodes) > 0 || request.hasConcept("all_markets") || isGeneralQuestion(request, q.Intent):
+		isContinued = false
 	case q.Intent == oapi.IntentRanking && len(previous.CommodityCodes) < 2:
 	case previous.SubjectCode != "" && NeedsCommodity(q.Intent) && q.Intent != oapi.IntentComparison:
 		q.CommodityCodes = []string{previous.SubjectCode}
 	default:
 		q.CommodityCodes, q.IsGroup = previous.CommodityCodes, previous.IsGroup
 	}
-	return true
+	if remaining := removeCodes(q.CommodityCodes, parsed.excludedCodes); len(remaining) > 0 {
+		q.CommodityCodes = remaining
+	}
+	return isContinued
+}
+
+// readNamedCommodities takes the commodities of the request, or else of its background.
+func (q *Query) readNamedCommodities(parsed parsedText) {
+	for index, segment := range parsed.segments {
+		tokens, minCount := removeOwnedCommodities(segment.tokens), 2
+		if q.Intent != oapi.IntentComparison {
+			minCount = 1
+			if index > 0 && !tokens.hasConcept(groupPlaceholder) {
+				tokens = findLastEnumeration(tokens)
+			}
+		}
+		if codes, isGroup := listNamedCodes(tokens); len(codes) > 0 && len(q.CommodityCodes) < minCount {
+			q.CommodityCodes, q.IsGroup = appendDistinct(codes, q.CommodityCodes...), isGroup
+		}
+	}
+}
+
+// removeOwnedCommodities drops "our pigs" from "soymeal for our pigs", if
+// another commodity remains and the two are not enumerated or compared.
+func removeOwnedCommodities(tokens tokenList) tokenList {
+	var remaining tokenList
+	for index, token := range tokens {
+		if !isSubject(token) || !tokens.at(index-1).is("our", "my") || isConnector(tokens.at(index+1)) || isConnector(tokens.at(index-2)) {
+			remaining = append(remaining, token)
+		}
+	}
+	if !slices.ContainsFunc(remaining, isSubject) || tokens.hasConcept("compare", "spread") {
+		return tokens
+	}
+	return remaining
+}
+
+// findLastEnumeration returns the last commodity in tokens, with those that are
+// joined to it: "corn and oats".
+func findLastEnumeration(tokens tokenList) tokenList {
+	end := len(tokens)
+	for end > 0 && len(listCodesOf(tokens[end-1])) == 0 {
+		end--
+	}
+	start := end
+	for start > 0 && (isSubject(tokens[start-1]) || isConnector(tokens[start-1]) || tokens[start-1].is("the", "some", "also")) {
+		start--
+	}
+	return tokens[start:end]
+}
+
+func listCodesOf(t token) []string {
+	entity, _ := t.entity.(commodityEntity)
+	return entity.codes
+}
+
+func isSubject(t token) bool { return t.hasConcept(commodityPlaceholder, groupPlaceholder) }
+
+func isConnector(t token) bool { return t.is("and", "or", ",", "/", "+", "plus") }
+
+// isGeneralQuestion detects "sum up the briefing" and "next WASDE?", which do
+// not refer to the commodity of the previous question.
+func isGeneralQuestion(request tokenList, intent oapi.Intent) bool {
+	return !request.hasConcept("pronoun") &&
+		(intent == oapi.IntentBriefing && request.hasConcept("summary") || intent == oapi.IntentKeyDates && request.hasConcept("named_event"))
 }
 
 // listNamedCodes returns the commodities in tokens. A group next to one of its
@@ -70,60 +126,9 @@ func refersToPrevious(request tokenList) bool {
 
 // toggleCodes removes the named codes that current has and adds the others.
 func toggleCodes(current, named []string) []string {
-	return slices.DeleteFunc(slices.Concat(current, named), func(code string) bool {
-		return slices.Contains(current, code) && slices.Contains(named, code)
-	})
+	return slices.Concat(removeCodes(current, named), removeCodes(named, current))
 }
 
-// isAboutOtherSubject reports whether a market question is about something that
-// the provider does not publish, so that no other commodity may stand in for it.
-func isAboutOtherSubject(parsed parsedText, query Query, class oapi.Intent) bool {
-	request := parsed.getRequest()
-	subjects := parsed.findSubjects()
-	codes, _ := listNamedCodes(subjects)
-	isAboutPrice := NeedsCommodity(query.Intent) || query.Intent == oapi.IntentLastPrice
-	switch {
-	case query.Intent == oapi.IntentComparison && len(codes) == 1:
-		return findUncoveredName(subjects) != ""
-	case len(codes) > 0 || request.hasConcept("all_markets"):
-		return false
-	case query.Driver != "" && !parsed.hasConcept(driverPlaceholder):
-		return false // "What if butter rises 10%?" names the driver "Butter price".
-	case subjects != nil:
-		return isAboutPrice || request.hasConcept(commodityPlaceholder, "pronoun")
-	case query.Intent == oapi.IntentReaction:
-		return false
-	case request.hasConcept(driverPlaceholder) && query.Intent != oapi.IntentDrivers:
-		return isAboutPrice && !request.hasConcept("pronoun")
-	default:
-		return (isAboutPrice || class == intentFollowUp) && hasUnknownSubject(request, len(query.CommodityCodes) > 0)
-	}
-}
-
-// hasUnknownSubject looks for an unknown word. If a commodity could be
-// inherited, the word must stand where the name of a commodity would.
-func hasUnknownSubject(request tokenList, canInherit bool) bool {
-	for index, token := range request {
-		isSubjectPosition := request.at(index-1).is("of", "for", "about", "on", "and") ||
-			request.at(index+1).hasConcept("price", "forecast") || len(request) <= 2
-		if token.isUnknown && (!canInherit || token.isRare && isSubjectPosition) && !request.hasConcept("pronoun") {
-			return true
-		}
-	}
-	return false
-}
-
-// findUncoveredName returns the first uncovered commodity in tokens, or "".
-func findUncoveredName(tokens tokenList) string {
-	for _, entity := range listEntities[commodityEntity](tokens) {
-		if len(entity.codes) == 0 {
-			return entity.text
-		}
-	}
-	return ""
-}
-
-// findSubjects returns the highest-weighted segment that names a commodity or a group.
-func (p parsedText) findSubjects() tokenList {
-	return p.findSegment(commodityPlaceholder, groupPlaceholder)
+func removeCodes(codes, removed []string) []string {
+	return slices.DeleteFunc(slices.Clone(codes), func(code string) bool { return slices.Contains(removed, code) })
 }

@@ -1,9 +1,10 @@
 package interpret
 
 import (
-	"math"
+	"cmp"
 	"slices"
 
+	"sheaf/server/internal/analysis"
 	"sheaf/server/internal/oapi"
 )
 
@@ -68,15 +69,17 @@ func findThresholdDirection(parsed parsedText) (isBelow, isFound bool) {
 	return false, false
 }
 
-// newThreshold decides whether "1.850" is 1850 or 1.85: by the typed unit, or
-// else by which is nearer to the commodity's last price.
+// newThreshold decides whether "1.850" is 1850 or 1.85. The reading near the
+// commodity's last price wins; otherwise a price per kg, lb or bu is the small one.
 func newThreshold(price priceEntity, codes []string, markets []Market) Threshold {
-	isDecimal := price.unit == oapi.UnitKg || price.unit == oapi.UnitLb || price.unit == oapi.UnitBu
-	for _, market := range markets {
-		if price.unit == "" && market.LastPrice > 0 && slices.Contains(codes, market.Code) {
-			isDecimal = market.LastPrice < math.Sqrt(price.value*price.decimalValue)
-		}
+	var market Market
+	if index := slices.IndexFunc(markets, func(m Market) bool { return slices.Contains(codes, m.Code) }); index >= 0 {
+		market = markets[index]
 	}
+	unit := cmp.Or(price.unit, market.Unit)
+	isPlausible := func(value float64) bool { return unit == market.Unit && !analysis.IsOutlier(market.LastPrice, value) }
+	isSmallUnit := unit == oapi.UnitKg || unit == oapi.UnitLb || unit == oapi.UnitBu
+	isDecimal := isPlausible(price.decimalValue) || isSmallUnit && !isPlausible(price.value)
 	if isDecimal && price.decimalValue > 0 {
 		price.value = price.decimalValue
 	}

@@ -18,10 +18,13 @@ func (q *Query) resolveTime(parsed parsedText, class oapi.Intent, inherited Quer
 		// A date in the background ("our meeting is on Friday") is rarely the target.
 		isRequest := segment.weight >= preambleWeight
 		if q.readDuration(segment.tokens, isRequest, today) {
+			if class == intentFollowUp && inherited.Period != nil && inherited.Period.IsSingleDay() && q.IsPast && !segment.tokens.hasConcept(pastDurationPlaceholder) {
+				q.Period.End = q.Period.Start // "And two years?" after "a year ago".
+			}
 			return
 		}
-		if q.Intent == oapi.IntentBriefing {
-			break // Only "last week" or "2 weeks ago" in the request selects an earlier briefing.
+		if q.Intent == oapi.IntentBriefing && !segment.tokens.hasConcept("iso_week") {
+			break // Only "last week" or "week 52" in the request selects an earlier briefing.
 		}
 		canUseDate := isRequest || NeedsCommodity(q.Intent) && !segment.tokens.hasConcept("this_week")
 		isOtherTense := index > 0 && !q.IsPast && segment.tokens.hasConcept("past", "since")
@@ -96,12 +99,17 @@ func (q *Query) readDates(tokens tokenList, today calendar.Date) (isFound bool) 
 
 // findYears returns the length of a seasonal window, or 0. A bare number
 // counts, as in the follow-up "make it 5".
-func findYears(parsed parsedText) int {
+func findYears(parsed parsedText, today calendar.Date) int {
 	for _, segment := range parsed.segments {
 		for _, duration := range listEntities[durationEntity](segment.tokens) {
 			if duration.monthCount >= 24 {
 				return int(duration.monthCount / 12)
 			}
+		}
+	}
+	for _, resolve := range listEntities[dateEntity](parsed.findSegment("since")) {
+		if yearCount := today.Time().Year() - resolve(today, true).Start.Time().Year(); yearCount > 1 {
+			return yearCount
 		}
 	}
 	if numbers := listEntities[numberEntity](parsed.getRequest()); len(numbers) > 0 && !parsed.hasConcept(commodityPlaceholder) {

@@ -51,7 +51,7 @@ years: yrs
 2 months: a couple of months, couple of months, couple months, 60 days
 2 years: a couple of years, couple of years
 3 months: 90 days, ninety days, quarter of a year, a quarter of a year, quarter year, trimester
-6 months: half a year, half year, a half year, halfyear, half of year, half of a year, one half year, semester, half an year
+6 months: half a year, half year, a half year, halfyear, half of year, half of a year, one half year, semester, half an year, 1/2 year, 1/2 a year
 10 years: decade, a decade, one decade
 15 years: a decade and a half, decade and a half
 18 months: a year and a half
@@ -117,3 +117,5 @@ p90: p ninety, p 90
 p50: p fifty, p 50
 p25: p twenty five, p 25
 p75: p seventy five, p 75
+6 weeks: a month and a half, month and a half
+twelve: a dozen

@@ -1,0 +1,56 @@
+package interpret
+
+import "sheaf/server/internal/oapi"
+
+// isAboutOtherSubject reports whether a market question is about something that
+// the provider does not publish, so that no other commodity may stand in for it.
+func isAboutOtherSubject(parsed parsedText, query Query, class oapi.Intent) bool {
+	request := parsed.getRequest()
+	subjects := parsed.findSubjects()
+	codes, _ := listNamedCodes(subjects)
+	isAboutPrice := NeedsCommodity(query.Intent) || query.Intent == oapi.IntentLastPrice
+	switch {
+	case query.Intent == oapi.IntentComparison && len(codes) == 1:
+		return findUncoveredName(subjects) != ""
+	case len(codes) > 0 || request.hasConcept("all_markets"):
+		return false
+	case query.Driver != "" && !parsed.hasConcept(driverPlaceholder):
+		return false // "What if butter rises 10%?" names the driver "Butter price".
+	case subjects != nil:
+		return isAboutPrice || request.hasConcept(commodityPlaceholder, "pronoun")
+	case query.Intent == oapi.IntentReaction:
+		return false
+	case request.hasConcept(driverPlaceholder) && query.Intent != oapi.IntentDrivers:
+		return isAboutPrice && !request.hasConcept("pronoun")
+	default:
+		return (isAboutPrice || class == intentFollowUp) && hasUnknownSubject(request, len(query.CommodityCodes) > 0)
+	}
+}
+
+// hasUnknownSubject looks for an unknown word. If a commodity could be
+// inherited, the word must stand where the name of a commodity would.
+func hasUnknownSubject(request tokenList, canInherit bool) bool {
+	for index, token := range request {
+		isSubjectPosition := request.at(index-1).is("of", "for", "about", "on", "and") ||
+			request.at(index+1).hasConcept("price", "forecast") || len(request) <= 2
+		if token.isUnknown && (!canInherit || token.isRare && isSubjectPosition) && !request.hasConcept("pronoun") {
+			return true
+		}
+	}
+	return false
+}
+
+// findUncoveredName returns the first uncovered commodity in tokens, or "".
+func findUncoveredName(tokens tokenList) string {
+	for _, entity := range listEntities[commodityEntity](tokens) {
+		if len(entity.codes) == 0 {
+			return entity.text
+		}
+	}
+	return ""
+}
+
+// findSubjects returns the highest-weighted segment that names a commodity or a group.
+func (p parsedText) findSubjects() tokenList {
+	return p.findSegment(commodityPlaceholder, groupPlaceholder)
+}
