@@ -27,6 +27,8 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
   ],
+  // The store notifies components in a microtask.
+  fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
   // With a cold cache, a file's first test also transforms React Native.
   testTimeout: 120_000,
 };

@@ -13,7 +13,7 @@ const PREFETCHED_ENDPOINT_NAMES = [
   'listKeyDates',
 ];
 
-export const PREFETCHED_BRIEFING_COUNT = 4;
+const PREFETCHED_BRIEFING_COUNT = 4;
 
 /** A longer list that no screen shows is reloaded with its first page only. */
 const MAX_PREFETCHED_PAGE_COUNT = 5;

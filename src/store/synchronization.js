@@ -38,7 +38,8 @@ export const startSynchronization = ({ store, apiClient, services }) => {
   };
 
   const handleServerReachability = isReachable => {
-    if (isReachable !== selectIsServerDown(getState())) {
+    const wasReachable = !selectIsServerDown(getState());
+    if (isReachable === wasReachable) {
       return;
     }
     dispatch(serverReachabilityChanged(isReachable));
