@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -35,8 +34,8 @@ const AppContent = () => {
 
 const App = ({ services }) => {
   const { SafeAreaProvider } = services.components;
-  // An initializer runs once, before any child formats a value.
-  useState(() => configureFormat(services.locale));
+  // Not in an effect: children format values during their first render.
+  configureFormat(services.locale);
 
   return (
     <ServicesProvider services={services}>

@@ -1,35 +1,57 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../theme';
+import { useTimingValue } from '../hooks/useTimingValue';
+import { radii, useThemedStyles } from '../theme';
 import ListRow from './ListRow';
 
-/** The whole row is one switch, for touch and for screen readers. */
-const SwitchRow = ({ value, onValueChange, disabled = false, ...rowProps }) => {
-  const { colors } = useTheme();
+const THUMB_SIZE = 24;
+const THUMB_INSET = 3;
+const THUMB_OFFSET = 20;
+
+const SwitchIndicator = ({ isOn, disabled }) => {
+  const styles = useThemedStyles(createStyles);
+  const translateX = useTimingValue(isOn ? THUMB_OFFSET : 0);
   return (
-    <ListRow
-      role="switch"
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onValueChange(!value)}
-      trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={value}
-            disabled={disabled}
-            thumbColor={colors.switchThumb}
-            trackColor={{ false: colors.switchTrack, true: colors.primary }}
-            ios_backgroundColor={colors.switchTrack}
-          />
-        </View>
-      }
-      {...rowProps}
-    />
+    <View
+      style={[
+        styles.track,
+        isOn && styles.trackOn,
+        disabled && styles.disabled,
+      ]}
+    >
+      <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]} />
+    </View>
   );
 };
 
+/** The whole row is one switch, for touch and for screen readers. */
+const SwitchRow = ({ value, onValueChange, disabled = false, ...rowProps }) => (
+  <ListRow
+    role="switch"
+    aria-checked={value}
+    disabled={disabled}
+    onPress={() => onValueChange(!value)}
+    trailing={<SwitchIndicator isOn={value} disabled={disabled} />}
+    {...rowProps}
+  />
+);
+
 export default SwitchRow;
 
-const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    track: {
+      width: THUMB_SIZE + THUMB_OFFSET + 2 * THUMB_INSET,
+      padding: THUMB_INSET,
+      borderRadius: radii.pill,
+      backgroundColor: colors.switchTrack,
+    },
+    trackOn: { backgroundColor: colors.primary },
+    disabled: { opacity: 0.35 },
+    thumb: {
+      width: THUMB_SIZE,
+      height: THUMB_SIZE,
+      borderRadius: radii.pill,
+      backgroundColor: colors.onPrimary,
+    },
+  });

@@ -27,7 +27,6 @@ export const lightColors = {
   unread: '#C98410',
   series: ['#3F7330', '#B26A00', '#2563A8', '#A23B72', '#0F7F86', '#5B5F66'],
   switchTrack: '#8A9A7B',
-  switchThumb: '#FFFFFF',
   backdrop: 'rgba(14, 20, 11, 0.5)',
 };
 
@@ -52,7 +51,6 @@ export const darkColors = {
   unread: '#E9B95A',
   series: ['#93C97C', '#E9B95A', '#7FB2F0', '#EE93C0', '#5FD0D0', '#C3C8CF'],
   switchTrack: '#62745A',
-  switchThumb: '#FFFFFF',
   backdrop: 'rgba(0, 0, 0, 0.66)',
 };
 

@@ -28,6 +28,7 @@ const DISMISS_VELOCITY = 800;
 const useDragToDismiss = onDismiss => {
   const dragOffset = useAnimatedValue(0);
   const gesture = usePanGesture({
+    testID: 'sheet-drag',
     activeOffsetY: DRAG_ACTIVATION_DISTANCE,
     onUpdate: ({ translationY }) =>
       dragOffset.setValue(Math.max(translationY, 0)),

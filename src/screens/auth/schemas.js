@@ -1,3 +1,4 @@
+/* global TextEncoder */
 import * as z from 'zod';
 
 import {

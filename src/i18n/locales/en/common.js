@@ -6,6 +6,7 @@ export default {
   unread: 'Unread',
   notEntitled: 'Not included in your access.',
   offlineBanner: 'Offline – data as of {{time}}.',
+  refreshFailedBanner: 'Couldn’t refresh – data as of {{time}}.',
   actions: {
     back: 'Back',
     cancel: 'Cancel',
