@@ -40,9 +40,7 @@ type notificationStreamResponse struct {
 }
 
 func (r notificationStreamResponse) VisitStreamNotificationsResponse(http.ResponseWriter) error {
-	r.ginContext.Header("Content-Type", "text/event-stream")
-	// Reverse proxies would otherwise buffer the events.
-	r.ginContext.Header("X-Accel-Buffering", "no")
+	setEventStreamHeaders(r.ginContext)
 	// The first heartbeat is immediate and flushes the headers.
 	heartbeatTimer := time.NewTimer(0)
 	defer heartbeatTimer.Stop()
