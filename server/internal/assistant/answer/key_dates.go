@@ -2,6 +2,7 @@ package answer
 
 import (
 	"context"
+	"slices"
 
 	"sheaf/server/internal/assistant/interpret"
 	"sheaf/server/internal/oapi"
@@ -10,10 +11,14 @@ import (
 const maxListedDateCount = 6
 
 func (c *composer) composeKeyDates(ctx context.Context) error {
-	dates, err := c.Briefings.ListKeyDates(ctx, c.narrowPrincipal())
+	dates, err := c.Briefings.ListKeyDates(ctx, c.principal)
 	if err != nil {
 		return err
 	}
+	isSubject := c.narrowPrincipal().HasEntitlement
+	dates = filterSlice(dates, func(date oapi.KeyDate) bool {
+		return len(date.CommodityCodes) == 0 || slices.ContainsFunc(date.CommodityCodes, isSubject)
+	})
 	c.addSuggestions(questionBriefing, questionNews)
 	if len(dates) == 0 {
 		c.addSentence("The briefings list no upcoming dates for %s.", c.describeScope())
@@ -23,7 +28,7 @@ func (c *composer) composeKeyDates(ctx context.Context) error {
 	for _, date := range takeFirst(dates, maxListedDateCount) {
 		tags := ""
 		if len(date.CommodityCodes) > 0 && len(c.subjects) > 1 {
-			tags = " (" + summarizeNames(c.findSubjects(date.CommodityCodes)) + ")"
+			tags = " (" + summarizeNames(c.findSubjects(filterSlice(date.CommodityCodes, isSubject))) + ")"
 		}
 		c.addListItem("%s: %s%s", emphasize(date.Date.Time().Format("Mon ")+c.formatDate(date.Date)), truncateText(date.Label, maxQuoteLength), tags)
 	}

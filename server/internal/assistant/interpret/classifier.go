@@ -12,10 +12,14 @@ import (
 
 const (
 	epochCount          = 8
-	initialLearningRate = 1.5
+	initialLearningRate = 1.0
 	// dropoutRate is the share of features hidden in each training step, so
 	// that no intent depends on a single word.
 	dropoutRate = 0.2
+	// minScale is the scale of a feature that all classes share, or that is untrained.
+	minScale = 0.1
+	// puritySmoothing lowers the scale of features that few examples have.
+	puritySmoothing = 2.0
 )
 
 // intentFollowUp is the class of fragments such as "and corn?", which keep the
@@ -34,7 +38,13 @@ type classScores [len(classes)]float64
 
 // classifier is a multinomial logistic regression. It is immutable once trained.
 type classifier struct {
-	weightsByFeature map[string]*classScores
+	parametersByFeature map[string]*featureParameters
+}
+
+type featureParameters struct {
+	weights classScores
+	// scale is larger the more the feature is confined to one class.
+	scale float64
 }
 
 type activeFeature struct {
@@ -55,14 +65,9 @@ type prediction struct {
 // trainClassifier runs stochastic gradient descent with a fixed seed, so every
 // process obtains the same weights.
 func trainClassifier(trainingSet []labeledFeatures) *classifier {
-	c := &classifier{weightsByFeature: map[string]*classScores{}}
+	c := &classifier{parametersByFeature: initializeParameters(trainingSet)}
 	inputs := make([][]activeFeature, len(trainingSet))
 	for index, sample := range trainingSet {
-		for name := range sample.features {
-			if c.weightsByFeature[name] == nil {
-				c.weightsByFeature[name] = &classScores{}
-			}
-		}
 		inputs[index] = c.encodeFeatures(sample.features)
 	}
 
@@ -81,6 +86,30 @@ func trainClassifier(trainingSet []labeledFeatures) *classifier {
 		}
 	}
 	return c
+}
+
+// initializeParameters scales each feature by the share of its most frequent
+// class, so that "news" outweighs "for my markets".
+func initializeParameters(trainingSet []labeledFeatures) map[string]*featureParameters {
+	sumsByFeature := map[string]*classScores{}
+	for _, sample := range trainingSet {
+		classIndex := slices.Index(classes[:], sample.intent)
+		for name, value := range sample.features {
+			if sumsByFeature[name] == nil {
+				sumsByFeature[name] = &classScores{}
+			}
+			sumsByFeature[name][classIndex] += value * value
+		}
+	}
+	parameters := make(map[string]*featureParameters, len(sumsByFeature))
+	for name, sums := range sumsByFeature {
+		total := puritySmoothing
+		for _, sum := range sums {
+			total += sum
+		}
+		parameters[name] = &featureParameters{scale: minScale + slices.Max(sums[:])/total}
+	}
+	return parameters
 }
 
 func updateWeights(features []activeFeature, expected oapi.Intent, learningRate float64) {
@@ -104,16 +133,17 @@ func (c *classifier) predict(features featureVector) []prediction {
 // encodeFeatures scales features to unit length. Untrained features count
 // toward the length, so unfamiliar wording lowers the confidence.
 func (c *classifier) encodeFeatures(features featureVector) []activeFeature {
-	names := slices.Sorted(maps.Keys(features))
-	squareSum := 0.0
-	for _, name := range names {
-		squareSum += features[name] * features[name]
-	}
-	encoded := make([]activeFeature, 0, len(names))
-	for _, name := range names {
-		if weights := c.weightsByFeature[name]; weights != nil {
-			encoded = append(encoded, activeFeature{weights, features[name] / math.Sqrt(squareSum)})
+	encoded, squareSum := make([]activeFeature, 0, len(features)), 0.0
+	for _, name := range slices.Sorted(maps.Keys(features)) {
+		value := features[name] * minScale
+		if parameters := c.parametersByFeature[name]; parameters != nil {
+			value = features[name] * parameters.scale
+			encoded = append(encoded, activeFeature{&parameters.weights, value})
 		}
+		squareSum += value * value
+	}
+	for index := range encoded {
+		encoded[index].value /= math.Sqrt(squareSum)
 	}
 	return encoded
 }

@@ -59,7 +59,7 @@ func parseNumericDate(text string) (calendar.Date, bool) {
 		return calendar.Date{}, false
 	}
 	for _, layout := range []string{time.DateOnly, "2.1.2006", "2/1/2006"} {
-		if midnight, err := time.Parse(layout, text); err == nil {
+		if midnight, err := time.Parse(layout, text); err == nil && midnight.Year() >= minYear && midnight.Year() <= maxYear {
 			return calendar.DateOf(midnight), true
 		}
 	}

@@ -6,7 +6,7 @@ import (
 	"sheaf/server/internal/calendar"
 )
 
-// A bare number in this range is a year.
+// The range of numbers that are read as years.
 const (
 	minYear = 1990
 	maxYear = 2049

@@ -57,6 +57,9 @@ func matchDuration(tokens tokenList, start int) (token, int) {
 	duration.isPoint = tokens.at(unitIndex+1).is("ago", "back", "earlier") ||
 		(previous.is("before") || tokens.at(unitIndex+1).is("before")) && tokens.hasConcept("past")
 	duration.isPast = duration.isPoint || previous.is("last", "past", "previous", "trailing", "prior", "recent")
+	// "2y chart" and "52 week high" look back.
+	duration.isPast = duration.isPast || duration.countWeeks() >= 52 && !tokens.hasConcept("future", "forecast") &&
+		tokens.at(tokens.skipWords(unitIndex+1, "price")).hasConcept("display", "extreme")
 	duration.isCalendarUnit = !isNumber && unit.monthCount > 0 && previous.is("last") && !tokens.at(start-2).is("the", "since", "than", "versus", "on")
 
 	name := durationPlaceholder

@@ -31,10 +31,12 @@ func extractFeatures(parsed parsedText) featureVector {
 		}
 		previous := token{stem: "^"}
 		for _, token := range segment.tokens {
-			if token.endsClause() || token.is("the", "a", "an") {
+			if token.endsClause() || token.is("the") {
 				continue
 			}
-			features.add(token.stem, segment.weight*wordScale)
+			if !token.isInPhrase { // "Up to date" says nothing about dates.
+				features.add(token.stem, segment.weight*wordScale)
+			}
 			features.add(previous.stem+" "+token.stem, segment.weight*bigramScale)
 			features.add(getWordClass(previous)+" "+getWordClass(token), segment.weight*bigramScale)
 			for _, concept := range token.concepts {

@@ -15,7 +15,7 @@ import (
 )
 
 // The probabilities below which the best intent is not accepted. A question is
-// unfamiliar if it has an unknown word and does not mention a market.
+// unfamiliar if it has a rare word and does not mention a market.
 const (
 	minConfidence           = 0.3
 	minUnfamiliarConfidence = 0.55
@@ -98,8 +98,10 @@ func ParseQuestion(input Input) Result {
 }
 
 func getMinConfidence(parsed parsedText, query Query) float64 {
-	hasUnknownWord := slices.ContainsFunc(parsed.getRequest(), func(t token) bool { return t.isUnknown })
-	if hasUnknownWord && len(query.CommodityCodes) == 0 && !parsed.hasConcept("all_markets", "market") && query.Intent != oapi.IntentHelp {
+	request := parsed.getRequest()
+	hasRareWord := slices.ContainsFunc(request, func(t token) bool { return t.isRare })
+	mentionsMarket := request.hasConcept(commodityPlaceholder, groupPlaceholder, "all_markets", "market", "price", "forecast")
+	if hasRareWord && !mentionsMarket && query.Intent != oapi.IntentHelp {
 		return minUnfamiliarConfidence
 	}
 	return minConfidence

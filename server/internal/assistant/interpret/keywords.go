@@ -14,7 +14,7 @@ func (p parsedText) findKeywords() Keywords {
 	request := p.getRequest()
 	for index, token := range request {
 		if driver, isDriver := token.entity.(driverEntity); isDriver {
-			keywords = append(keywords, strings.Fields(driver.text)[0])
+			keywords = append(keywords, strings.Fields(strings.TrimPrefix(driver.text, "the "))[0])
 		} else if token.hasConcept("named_event", "news_topic") || token.isUnknown && request.at(index-1).is("about", "on", "from", "in", "next") {
 			keywords = append(keywords, token.text)
 		}

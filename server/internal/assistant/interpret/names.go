@@ -92,7 +92,11 @@ func (m *marketIndex) matchName(tokens tokenList, start int) (token, int) {
 	text := tokens[start:end].joinText()
 	switch names[0].kind {
 	case nameDriver:
-		return newPlaceholder(driverPlaceholder, driverEntity{text, m.vocabulary.listDriverTerms(tokens[start:end])}), end
+		driver := newPlaceholder(driverPlaceholder, driverEntity{text, m.vocabulary.listDriverTerms(tokens[start:end])})
+		if tokens[start:end].hasConcept("harvest") {
+			driver.concepts = append(driver.concepts, "harvest") // It is also a season.
+		}
+		return driver, end
 	case nameGroup:
 		return newPlaceholder(groupPlaceholder, commodityEntity{text, names[0].key, m.listCodes(names[0].key), true}), end
 	case nameCommodity:

@@ -64,7 +64,7 @@ func (v *vocabulary) tagConcepts(tokens tokenList) {
 	for start := 0; start < len(tokens); {
 		concepts, end := v.concepts.matchStems(tokens, start)
 		for index := start; index < end; index++ {
-			tokens[index].concepts, tokens[index].isUnknown = concepts, false
+			tokens[index].concepts, tokens[index].isInPhrase, tokens[index].isUnknown = concepts, end > start+1, false
 		}
 		if tokens[start].hasConcept("up", "down", "change") && strings.HasSuffix(tokens[start].text, "ed") {
 			tokens[start].concepts = append(slices.Clone(concepts), "past")

@@ -79,6 +79,8 @@ func resolveFollowUpIntent(parsed parsedText, previous Query) oapi.Intent {
 	isPast := parsed.hasConcept(pastDurationPlaceholder) || hasTime && parsed.hasConcept("past", "since")
 	isPrevious := func(intents ...oapi.Intent) bool { return slices.Contains(intents, previous.Intent) }
 	switch {
+	case !hasAnyConcept(parsed.getRequest()):
+		return oapi.IntentUnsupported
 	case parsed.hasConcept(pricePlaceholder) && !isPrevious(oapi.IntentAdvice, oapi.IntentReaction):
 		return oapi.IntentProbability
 	case parsed.hasConcept(percentPlaceholder) && parsed.hasConcept(driverPlaceholder):

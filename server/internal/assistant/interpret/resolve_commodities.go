@@ -39,18 +39,24 @@ func (q *Query) resolveCommodities(parsed parsedText, previous Query) (isContinu
 
 // readNamedCommodities takes the commodities of the request, or else of its background.
 func (q *Query) readNamedCommodities(parsed parsedText) {
-	for index, segment := range parsed.segments {
-		tokens, minCount := removeOwnedCommodities(segment.tokens), 2
-		if q.Intent != oapi.IntentComparison {
-			minCount = 1
-			if index > 0 && !tokens.hasConcept(groupPlaceholder) {
-				tokens = findLastEnumeration(tokens)
-			}
-		}
-		if codes, isGroup := listNamedCodes(tokens); len(codes) > 0 && len(q.CommodityCodes) < minCount {
+	q.CommodityCodes, q.IsGroup = listNamedCodes(parsed.findSubjects())
+	for _, segment := range parsed.segments {
+		codes, isGroup := listNamedCodes(segment.tokens)
+		if count := len(q.CommodityCodes); len(codes) > 0 && (count == 0 || count == 1 && q.Intent == oapi.IntentComparison) {
 			q.CommodityCodes, q.IsGroup = appendDistinct(codes, q.CommodityCodes...), isGroup
 		}
 	}
+}
+
+// findSubjects returns the tokens that name what the question is about, or nil:
+// the request, or else the last commodities of its background.
+func (p parsedText) findSubjects() tokenList {
+	tokens := removeOwnedCommodities(p.findSegment(commodityPlaceholder, groupPlaceholder))
+	isBackground := !slices.ContainsFunc(p.getRequest(), isSubject)
+	if enumeration := findLastEnumeration(tokens); isBackground && len(enumeration) > 0 && !tokens.hasConcept(groupPlaceholder) {
+		return enumeration
+	}
+	return tokens
 }
 
 // removeOwnedCommodities drops "our pigs" from "soymeal for our pigs", if

@@ -38,11 +38,11 @@ func (q *Query) resolveShock(parsed parsedText, inherited Query, driverNames []s
 			percent.value, isFound = math.Abs(*inherited.ShockPct), true
 		}
 	}
-	sign := cmp.Or(percent.sign, findShockSign(tokens, index), inheritedSign, inherited.ShockSign, 1)
+	sign := cmp.Or(percent.sign, findShockSign(tokens, index), inheritedSign, inherited.ShockSign)
 	if isFound {
-		q.ShockPct = new(sign * percent.value)
+		q.ShockPct = new(cmp.Or(sign, 1) * percent.value)
 	} else {
-		q.ShockSign = findShockSign(tokens, index)
+		q.ShockSign = sign
 	}
 }
 

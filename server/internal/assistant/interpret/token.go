@@ -19,6 +19,8 @@ type token struct {
 	entity any
 	// isUnknown marks a word that occurs in no vocabulary file or example.
 	isUnknown bool
+	// isInPhrase marks a word whose concepts come from a phrase of several words.
+	isInPhrase bool
 	// isRare marks an unknown word, or one that occurs in a single example.
 	isRare bool
 }

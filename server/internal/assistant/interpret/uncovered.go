@@ -33,7 +33,8 @@ func hasUnknownSubject(request tokenList, canInherit bool) bool {
 	for index, token := range request {
 		isSubjectPosition := request.at(index-1).is("of", "for", "about", "on", "and") ||
 			request.at(index+1).hasConcept("price", "forecast") || len(request) <= 2
-		if token.isUnknown && (!canInherit || token.isRare && isSubjectPosition) && !request.hasConcept("pronoun") {
+		isOtherSubject := token.isUnknown && token.isRare && isSubjectPosition && !request.hasConcept("pronoun")
+		if isOtherSubject || !canInherit && (token.isUnknown || token.hasConcept("off_topic")) {
 			return true
 		}
 	}
@@ -48,9 +49,4 @@ func findUncoveredName(tokens tokenList) string {
 		}
 	}
 	return ""
-}
-
-// findSubjects returns the highest-weighted segment that names a commodity or a group.
-func (p parsedText) findSubjects() tokenList {
-	return p.findSegment(commodityPlaceholder, groupPlaceholder)
 }

@@ -4,7 +4,7 @@ export: exports, export demand, export sales, export volumes, export orders, exp
 stocks: stocks, stock levels, ending stocks, inventory, inventory levels, carryout, carry out, carryover, stockpiles, reserves, storage levels
 euro: euro, eur, euro exchange rate, euro rate, exchange rate, eurusd, eur/usd, eur usd, euro dollar, euro/dollar, fx, forex, currency
 dollar: dollar, usd, sterling
-crop: crop, crop size, yield, harvest size, production, output
+crop: crop, crop size, yield, harvest size, production, output, the harvest
 area: planted area, acreage, plantings, sowings
 feed: feed costs, feed prices, feed demand
 import: imports

@@ -119,3 +119,4 @@ p25: p twenty five, p 25
 p75: p seventy five, p 75
 6 weeks: a month and a half, month and a half
 twelve: a dozen
+from abroad: from turkey, in turkey, to turkey

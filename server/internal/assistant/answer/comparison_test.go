@@ -1,0 +1,77 @@
+package answer_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"sheaf/server/internal/oapi"
+)
+
+func TestComparison_DrawsPricesAndStatesSpreadForSameUnit(t *testing.T) {
+	composed := newForecastFixture(t).askQuestions("corn vs wheat")
+
+	assert.Contains(t, composed.Text, "Corn is level with wheat at the last prices, and forecast to be **15.00 EUR/t** below it on 28 September.")
+	assert.Equal(t, map[string]float64{"Corn": 195, "Wheat": 210}, getLastValues(composed.Chart))
+}
+
+func TestComparison_DrawsSpreadOnRequest(t *testing.T) {
+	f := newFixture(t)
+	f.publishPrices("WHEAT", 204, 203)
+	f.publishPrices("CORN", 199, 200)
+	f.publishForecasts(newForecast("WHEAT", 0, 210), newForecast("CORN", 0, 195))
+
+	assert.Equal(t, map[string]float64{"Spread": 3, "Spread of the medians": 15}, getLastValues(f.askQuestions("wheat corn spread").Chart))
+}
+
+func TestComparison_IndexesDifferentUnits(t *testing.T) {
+	composed := newForecastFixture(t).askQuestions("wheat beef spread")
+
+	assert.Contains(t, composed.Text, "Wheat is quoted in EUR/t and beef in EUR/100 kg, so I compare their changes instead of a spread.")
+	assert.Equal(t, map[string]float64{"Wheat": 105, "Beef": 100}, getLastValues(composed.Chart))
+}
+
+func TestComparison_NamesCommodityWithoutForecast(t *testing.T) {
+	assert.Contains(t, newForecastFixture(t).askQuestions("wheat vs oats").Text, "There is no forecast for oats yet. Wheat is forecast to rise")
+}
+
+func TestComparison_UsesPastPricesForPastPeriod(t *testing.T) {
+	f := newFixture(t)
+	f.publishPrices("WHEAT", 200, 210, 220)
+	f.publishPrices("CORN", 205, 200, 190)
+
+	assert.Contains(t, f.askQuestions("wheat corn spread over the last 2 weeks").Text,
+		"Wheat ended the period **30.00 EUR/t** above corn, after starting **5.00 EUR/t** below it. Wheat rose **10.0%**")
+}
+
+func TestRanking_SortsByCriterion(t *testing.T) {
+	f := newForecastFixture(t)
+
+	for question, expected := range map[string][]oapi.ChartPoint{
+		"which market rises most":        {{X: "Wheat", Y: 5}, {X: "Beef", Y: 0}, {X: "Corn", Y: -2.5}},
+		"which market falls most":        {{X: "Corn", Y: -2.5}, {X: "Beef", Y: 0}, {X: "Wheat", Y: 5}},
+		"which market is most uncertain": {{X: "Corn", Y: 25.6}, {X: "Beef", Y: 25}, {X: "Wheat", Y: 23.8}},
+	} {
+		assert.Equal(t, expected, f.askQuestions(question).Chart.Series[0].Points, question)
+	}
+}
+
+func TestRanking_SaysWhenNothingFalls(t *testing.T) {
+	f := newFixture(t)
+	f.publishForecasts(newForecast("WHEAT", 0, 210), newForecast("CORN", 0, 202))
+
+	assert.Equal(t, "None of these markets has a forecast fall. Corn has the smallest forecast rise: **+1.0%** to 202.00 EUR/t by 27 April.",
+		f.askQuestions("which market falls most").Text)
+}
+
+func TestRanking_UsesPastPricesForPastPeriod(t *testing.T) {
+	f := newFixture(t)
+	f.publishPrices("WHEAT", 200, 190)
+	f.publishPrices("CORN", 200, 220)
+
+	assert.Equal(t, []oapi.ChartPoint{{X: "Corn", Y: 10}, {X: "Wheat", Y: -5}}, f.askQuestions("which market rose most last week").Chart.Series[0].Points)
+}
+
+func TestRanking_MakesLeaderSubjectOfFollowUp(t *testing.T) {
+	assert.Equal(t, "Corn · Drivers", newForecastFixture(t).askQuestions("which market falls most", "why?").Label)
+}
