@@ -30,6 +30,12 @@ const createJsxPlugin = () => ({
   },
 });
 
+/** Without this, the browser's request stays open when the server aborts a stream. */
+const forwardAbortedResponses = proxy =>
+  proxy.on('proxyRes', (serverResponse, _request, browserResponse) =>
+    serverResponse.on('error', () => browserResponse.destroy()),
+  );
+
 export default defineConfig(({ mode }) => ({
   root: resolvePath('.'),
   // Previews of different API servers can run at once, each with its own cache.
@@ -73,6 +79,7 @@ export default defineConfig(({ mode }) => ({
     proxy: {
       '/api/': {
         target: apiTarget,
+        configure: forwardAbortedResponses,
         rewrite: path => path.replace(/^\/api/, ''),
       },
     },

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { spacing } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -16,11 +17,13 @@ const ListRow = ({
   style,
   ...containerProps
 }) => {
+  // Large text needs the width of the decorative icon.
+  const isLargeText = useIsLargeText();
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
   return (
     <Container accessible style={[styles.row, style]} {...containerProps}>
-      {icon && <IconTile icon={icon} tone={iconTone} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={iconTone} />}
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{title}</AppText>
         {subtitle ? (

@@ -32,6 +32,8 @@ const ScreenHeader = ({ title, subtitle, onBack, actions, children }) => {
             variant={onBack ? 'headerTitle' : 'screenTitle'}
             color="onHeader"
             numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.75}
             {...textProps}
           >
             {title}

@@ -26,7 +26,7 @@ export const lightColors = {
   accentTint: '#FBF0D7',
   unread: '#C98410',
   series: ['#3F7330', '#B26A00', '#2563A8', '#A23B72', '#0F7F86', '#5B5F66'],
-  switchTrack: '#8A9A7B',
+  switchTrack: '#8E9488',
   backdrop: 'rgba(14, 20, 11, 0.5)',
 };
 
@@ -50,7 +50,7 @@ export const darkColors = {
   accentTint: '#382B10',
   unread: '#E9B95A',
   series: ['#93C97C', '#E9B95A', '#7FB2F0', '#EE93C0', '#5FD0D0', '#C3C8CF'],
-  switchTrack: '#62745A',
+  switchTrack: '#737B6E',
   backdrop: 'rgba(0, 0, 0, 0.66)',
 };
 

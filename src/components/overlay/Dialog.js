@@ -52,21 +52,21 @@ const Dialog = ({ options, progress, onAnswer }) => {
           <AppText color="textSecondary" align="center">
             {message}
           </AppText>
+          <View style={styles.buttons}>
+            <Button
+              variant="secondary"
+              label={cancelLabel}
+              onPress={() => onAnswer(false)}
+              style={styles.button}
+            />
+            <Button
+              variant={isDestructive ? 'destructive' : 'primary'}
+              label={confirmLabel}
+              onPress={() => onAnswer(true)}
+              style={styles.button}
+            />
+          </View>
         </ScrollView>
-        <View style={styles.buttons}>
-          <Button
-            variant="secondary"
-            label={cancelLabel}
-            onPress={() => onAnswer(false)}
-            style={styles.button}
-          />
-          <Button
-            variant={isDestructive ? 'destructive' : 'primary'}
-            label={confirmLabel}
-            onPress={() => onAnswer(true)}
-            style={styles.button}
-          />
-        </View>
       </Animated.View>
     </View>
   );
@@ -87,14 +87,13 @@ const createStyles = ({ colors }) =>
       width: '100%',
       maxWidth: 340,
       flexShrink: 1,
-      gap: 20,
-      padding: spacing.xl,
+      overflow: 'hidden',
       backgroundColor: colors.surface,
       borderRadius: radii.header,
       borderWidth: 1,
       borderColor: colors.border,
     },
-    content: { gap: spacing.sm },
+    content: { gap: spacing.sm, padding: spacing.xl },
     icon: {
       alignSelf: 'center',
       marginBottom: spacing.xs,
@@ -103,6 +102,7 @@ const createStyles = ({ colors }) =>
     buttons: {
       flexDirection: 'row',
       flexWrap: 'wrap-reverse',
+      marginTop: spacing.md,
       gap: spacing.md,
     },
     button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.md },
