@@ -75,7 +75,7 @@ func runServer(ctx context.Context, settings config.Server, db *gorm.DB, logger 
 		return err
 	}
 	jobRunner := jobs.Runner{
-		Redis:            settings.Redis,
+		Redis:            *settings.Redis,
 		DatabaseIdentity: databaseIdentity,
 		Accounts:         services.Accounts,
 		Outbox:           services.Outbox,

@@ -29,7 +29,7 @@ const (
 // Runner delivers mail and deletes expired records. Any number of processes may
 // run one on the same database.
 type Runner struct {
-	Redis *redis.Options
+	Redis redis.Options
 	// DatabaseIdentity selects the queue, so that databases can share one Redis.
 	DatabaseIdentity string
 	Accounts         *account.Service
@@ -41,7 +41,7 @@ type Runner struct {
 // Run blocks until ctx is done and the running tasks have finished. It outlasts
 // outages of Redis, PostgreSQL and the mail server.
 func (r Runner) Run(ctx context.Context) error {
-	redisClient := redis.NewClient(r.Redis)
+	redisClient := redis.NewClient(&r.Redis)
 	defer redisClient.Close()
 
 	server := asynq.NewServerFromRedisClient(redisClient, asynq.Config{

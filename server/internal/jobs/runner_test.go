@@ -45,7 +45,7 @@ func newFixture(t *testing.T) *fixture {
 	redisOptions, err := redis.ParseURL(f.queue.RedisURL)
 	require.NoError(t, err)
 	f.runner = jobs.Runner{
-		Redis:            redisOptions,
+		Redis:            *redisOptions,
 		DatabaseIdentity: f.queue.DatabaseIdentity,
 		Accounts:         accounts,
 		Outbox:           outbox,
