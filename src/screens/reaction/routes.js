@@ -1,1 +1,3 @@
-export const routes = [];
+import ReactionLabScreen from './ReactionLabScreen';
+
+export const routes = [{ name: 'ReactionLab', component: ReactionLabScreen }];

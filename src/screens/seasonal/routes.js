@@ -1,1 +1,5 @@
-export const routes = [];
+import SeasonalAnalysisScreen from './SeasonalAnalysisScreen';
+
+export const routes = [
+  { name: 'SeasonalAnalysis', component: SeasonalAnalysisScreen },
+];

@@ -1,21 +1,27 @@
 import { createSlice } from '@reduxjs/toolkit';
 import * as z from 'zod';
+import {
+  zReactionRequest,
+  zSeasonalRequest,
+} from '../../api/generated/schemas';
 import { entitlementsRevoked } from '../actions';
 
-const TOOL_INPUT_NAMES = ['reactionInputs', 'seasonalInputs'];
+const reactionInputsSchema = zReactionRequest.omit({ volume: true }).extend({
+  volumeByCommodity: z.record(z.string(), zReactionRequest.shape.volume),
+});
 
-const toolInputsSchema = z
-  .looseObject({ commodityCode: z.string().optional() })
-  .nullable()
-  .catch(null);
+const seasonalInputsSchema = zSeasonalRequest.extend({
+  showsPrices: z.boolean(),
+  showsTrend: z.boolean(),
+});
 
 /** `null` means that the user has not chosen, and the screen's default applies. */
 export const preferencesSchema = z.object({
   favouriteCodes: z.array(z.string()).catch([]),
   forecastSort: z.string().nullable().catch(null),
   horizonWeeks: z.int().nullable().catch(null),
-  reactionInputs: toolInputsSchema,
-  seasonalInputs: toolInputsSchema,
+  reactionInputs: reactionInputsSchema.partial().nullable().catch(null),
+  seasonalInputs: seasonalInputsSchema.partial().nullable().catch(null),
 });
 
 export const preferencesSlice = createSlice({
@@ -24,6 +30,9 @@ export const preferencesSlice = createSlice({
   reducers: {
     preferenceChanged: (preferences, { payload: { name, value } }) => {
       preferences[name] = value;
+    },
+    toolInputsChanged: (preferences, { payload: { name, changes } }) => {
+      preferences[name] = { ...preferences[name], ...changes };
     },
     favouriteToggled: (preferences, { payload: commodityCode }) => {
       const { favouriteCodes } = preferences;
@@ -37,11 +46,15 @@ export const preferencesSlice = createSlice({
       preferences.favouriteCodes = preferences.favouriteCodes.filter(
         code => !codes.includes(code),
       );
-      TOOL_INPUT_NAMES.forEach(name => {
-        if (codes.includes(preferences[name]?.commodityCode)) {
-          preferences[name] = null;
-        }
-      });
+      const { reactionInputs, seasonalInputs } = preferences;
+      codes.forEach(code => delete reactionInputs?.volumeByCommodity?.[code]);
+      if (codes.includes(reactionInputs?.commodityCode)) {
+        delete reactionInputs.commodityCode;
+        delete reactionInputs.driver;
+      }
+      if (codes.includes(seasonalInputs?.commodityCode)) {
+        delete seasonalInputs.commodityCode;
+      }
     });
   },
   selectors: {
@@ -49,5 +62,6 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { preferenceChanged, favouriteToggled } = preferencesSlice.actions;
+export const { preferenceChanged, toolInputsChanged, favouriteToggled } =
+  preferencesSlice.actions;
 export const { selectPreference } = preferencesSlice.selectors;

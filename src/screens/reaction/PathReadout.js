@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/AppText';
+import Tag from '../../components/Tag';
+import { useIsNarrowLayout } from '../../components/tools/useIsNarrowLayout';
+import {
+  formatDate,
+  formatPercent,
+  formatPrice,
+  formatPriceUnit,
+} from '../../format';
+import { spacing } from '../../theme';
+
+const PathReadout = ({
+  snapPoint: { date, points },
+  pathEffects,
+  commodity,
+}) => {
+  const { t } = useTranslation('reaction');
+  const isNarrow = useIsNarrowLayout();
+  const effect = pathEffects.find(item => item.date === date);
+  const formatValue = value => formatPrice(value, commodity.priceDecimals);
+
+  return (
+    <View accessible testID="reaction-readout">
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {t('chart.readout', { date: formatDate(date) })}
+      </AppText>
+      <View style={isNarrow ? styles.column : styles.row}>
+        <AppText
+          variant="metric"
+          tabular
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.price}
+        >
+          {formatValue(points.shifted?.value)}
+          <AppText variant="caption" color="textSecondary">
+            {` ${formatPriceUnit(commodity)}`}
+          </AppText>
+        </AppText>
+        <Tag
+          tabular
+          tone={effect?.differencePct ? 'accent' : 'neutral'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          label={t('chart.effect', {
+            effect: formatPercent(effect?.differencePct),
+          })}
+        />
+      </View>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {t('chart.baselineReadout', {
+          price: formatValue(points.baseline?.value),
+          low: formatValue(points.band?.low),
+          high: formatValue(points.band?.high),
+        })}
+      </AppText>
+    </View>
+  );
+};
+
+export default PathReadout;
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  column: { alignItems: 'flex-start', gap: 2, marginBottom: 6 },
+  price: { flexShrink: 1 },
+});
