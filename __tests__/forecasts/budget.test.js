@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { flushAsyncWork } from '../../dev/testing/flushAsyncWork';
 import {
   fillField,
   pressButton,
@@ -141,6 +142,15 @@ it('reports a failed save and keeps the text', async () => {
   await saveBudget('230');
   expect(screen.getByRole('alert')).toHaveTextContent(/Not saved/);
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('230');
+});
+
+it('does not carry typed text to the commodity that a link opens', async () => {
+  const { services } = await openWheatForecast();
+  await fillField(FIELD_LABEL, '230');
+  await flushAsyncWork(() =>
+    services.linking.emitUrl('sheaf://forecasts/COCOA'),
+  );
+  expect(screen.getByLabelText('Budget price in GBP/t')).toHaveDisplayValue('');
 });
 
 describe('removal', () => {

@@ -208,6 +208,7 @@ describe('states', () => {
     await pressButton(/^Wheat,/);
     expect(screen.getByTestId('fan-chart')).toBeVisible();
     expect(screen.getByText(/^Offline – data as of/)).toBeVisible();
+    expect(screen.getAllByTestId('news-card')[0]).toHaveTextContent(/Wheat/);
     expect(
       screen.getByText('Market analysis, not investment advice.'),
     ).toBeVisible();

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 /** The collapsed header and a card's top padding. */
-const HEADING_SCROLL_MARGIN = '148px';
+const HEADING_SCROLL_MARGIN = '143px';
 
 export const openForecast = async (page, commodityName) => {
   await page

@@ -1,13 +1,19 @@
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { formatDate } from '../../format';
+import { useServices } from '../../services/ServicesContext';
+import ChartReadout from './ChartReadout';
 import CrosshairGestureArea from './CrosshairGestureArea';
 import CrosshairMarker from './CrosshairMarker';
+import CrosshairSubscriber from './CrosshairSubscriber';
+import { createCrosshairStore } from './model/crosshairStore';
 import { formatEntryValue } from './model/snapPoints';
-import { useCrosshair } from './useCrosshair';
 
-const INDEX_STEPS = { increment: 1, decrement: -1 };
-const ACCESSIBILITY_ACTIONS = Object.keys(INDEX_STEPS).map(name => ({ name }));
+const INDEX_OFFSETS = { increment: 1, decrement: -1 };
+const ACCESSIBILITY_ACTIONS = Object.keys(INDEX_OFFSETS).map(name => ({
+  name,
+}));
 
 const describeSnapPoint = ({ date, entries }, decimals) =>
   [
@@ -18,12 +24,12 @@ const describeSnapPoint = ({ date, entries }, decimals) =>
   ].join(', ');
 
 /**
- * The interactive layer of a chart: readout, crosshair, gestures and screen
- * reader stepping. The plot is passed as `children`, so a change of the
- * selection does not re-render it.
+ * The interactive layer around the plot in `children`: readout, crosshair and
+ * screen reader stepping. A drag selects until it ends, a tap until the next tap.
  */
 const ChartCrosshair = ({
   layout,
+  readoutLayout,
   snapPoints,
   defaultDate,
   decimals,
@@ -32,40 +38,55 @@ const ChartCrosshair = ({
   testID,
   children,
 }) => {
-  const { selectedPoint, actions } = useCrosshair(snapPoints);
-  const snapPoint =
-    selectedPoint ??
-    snapPoints.find(({ date }) => date === defaultDate) ??
-    snapPoints.at(-1);
+  const { haptics } = useServices();
+  const store = useMemo(
+    () =>
+      createCrosshairStore({
+        snapPoints,
+        defaultDate,
+        onSelect: () => haptics.trigger('selection'),
+      }),
+    [snapPoints, defaultDate, haptics],
+  );
+  // Only a screen reader's step re-renders this component; a drag does not.
+  const [steppedPoint, setSteppedPoint] = useState();
+  const spokenPoint = snapPoints.includes(steppedPoint)
+    ? steppedPoint
+    : store.getReadoutPoint();
 
   const handleAccessibilityAction = ({ nativeEvent }) => {
-    const index =
-      snapPoints.indexOf(snapPoint) + INDEX_STEPS[nativeEvent.actionName];
-    actions.selectDate((snapPoints[index] ?? snapPoint).date);
+    store.moveSelection(INDEX_OFFSETS[nativeEvent.actionName]);
+    setSteppedPoint(store.getReadoutPoint());
   };
 
   return (
     <>
-      {renderReadout(snapPoint)}
+      {renderReadout ? (
+        <CrosshairSubscriber store={store} render={renderReadout} />
+      ) : (
+        <ChartReadout
+          store={store}
+          layout={readoutLayout}
+          decimals={decimals}
+        />
+      )}
       <View
         accessible
         accessibilityRole="adjustable"
         accessibilityLabel={summary}
-        aria-valuetext={describeSnapPoint(snapPoint, decimals)}
+        aria-valuetext={describeSnapPoint(spokenPoint, decimals)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
         testID={testID}
         style={{ height: layout.height }}
       >
         {children}
-        {selectedPoint && (
-          <CrosshairMarker snapPoint={selectedPoint} layout={layout} />
-        )}
+        <CrosshairMarker store={store} layout={layout} />
         <CrosshairGestureArea
           testID={testID}
-          onDrag={actions.selectAt}
-          onDragEnd={actions.clearSelection}
-          onTap={actions.toggleAt}
+          onDrag={store.selectAt}
+          onDragEnd={store.clearSelection}
+          onTap={store.toggleAt}
         />
       </View>
     </>

@@ -3,59 +3,70 @@ import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../format';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
+import CrosshairSubscriber from './CrosshairSubscriber';
 import { formatEntryValue } from './model/snapPoints';
 
-/** Two price ranges and a price need this width at a `fontScale` of 1. */
-const THREE_COLUMN_WIDTH = 290;
-const TWO_COLUMN_WIDTH = 200;
+const MAX_COLUMN_COUNT = 3;
 /** Keeps the height of an unused cell. */
 const BLANK = '\u00A0';
 
-const getColumnWidths = (textWidth, hasBands) => {
-  if (textWidth >= THREE_COLUMN_WIDTH) {
-    return hasBands ? ['27%', '38%', '35%'] : ['33%', '33%', '33%'];
-  }
-  return textWidth >= TWO_COLUMN_WIDTH ? ['50%', '50%'] : ['100%'];
-};
+/** Keeps the bands in the wide columns of the first row when further lines appear. */
+const moveBandsForward = ([first, ...others]) => [
+  first,
+  ...others.filter(({ series }) => series.isBand),
+  ...others.filter(({ series }) => !series.isBand),
+];
 
 /**
- * The date and values of `snapPoint`. It always has `cellCount` cells, so that
- * the chart below does not move while the crosshair does.
+ * The date and values of the readout point, in the grid from
+ * `computeReadoutLayout`. A drag replaces only the strings in it.
  */
-const ChartReadout = ({
-  snapPoint,
-  cellCount,
-  textWidth,
-  hasBands,
-  decimals,
-}) => {
-  const columnWidths = getColumnWidths(textWidth, hasBands);
+const ChartReadout = ({ store, layout: { variant, cellWidths }, decimals }) => {
+  const getEntry = ({ entries }, index) =>
+    (cellWidths.length > MAX_COLUMN_COUNT
+      ? moveBandsForward(entries)
+      : entries)[index];
+
   return (
     <View testID="chart-readout" style={styles.readout}>
-      <AppText variant="label" color="textSecondary" style={styles.date}>
-        {formatDate(snapPoint.date, 'medium')}
+      <AppText variant="label" style={styles.date}>
+        <CrosshairSubscriber
+          store={store}
+          render={({ date }) => formatDate(date, 'medium')}
+        />
       </AppText>
-      {Array.from({ length: cellCount }, (_, index) => {
-        const entry = snapPoint.entries[index];
-        return (
-          <View
-            key={index}
-            style={{ width: columnWidths[index % columnWidths.length] }}
+      {cellWidths.map((width, index) => (
+        <View
+          key={index}
+          style={[
+            { width },
+            index === cellWidths.length - 1 && styles.lastCell,
+          ]}
+        >
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            <CrosshairSubscriber
+              store={store}
+              select={snapPoint =>
+                getEntry(snapPoint, index)?.series.label ?? BLANK
+              }
+            />
+          </AppText>
+          <AppText
+            variant={variant}
+            tabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
           >
-            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-              {entry?.series.label ?? BLANK}
-            </AppText>
-            <AppText
-              variant="label"
-              tabular
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {entry ? formatEntryValue(entry, decimals) : BLANK}
-            </AppText>
-          </View>
-        );
-      })}
+            <CrosshairSubscriber
+              store={store}
+              select={snapPoint => getEntry(snapPoint, index)}
+              render={entry =>
+                entry ? formatEntryValue(entry, decimals) : BLANK
+              }
+            />
+          </AppText>
+        </View>
+      ))}
     </View>
   );
 };
@@ -65,4 +76,5 @@ export default ChartReadout;
 const styles = StyleSheet.create({
   readout: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   date: { width: '100%' },
+  lastCell: { flexGrow: 1 },
 });

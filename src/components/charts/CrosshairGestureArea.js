@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -35,7 +34,7 @@ const CrosshairGestureArea = ({ testID, onDrag, onDragEnd, onTap }) => {
   );
 };
 
-export default memo(CrosshairGestureArea);
+export default CrosshairGestureArea;
 
 const styles = StyleSheet.create({
   area: { flex: 1 },

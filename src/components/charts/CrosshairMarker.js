@@ -1,12 +1,21 @@
+import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '../../theme';
 
 const DOT_SIZE = 11;
 
-/** The vertical line at `snapPoint`, with a dot on each line that it crosses. */
-const CrosshairMarker = ({ snapPoint, layout }) => {
+/** The vertical line at the selection, with a dot on each line that it crosses. */
+const CrosshairMarker = ({ store, layout }) => {
   const styles = useThemedStyles(createStyles);
+  const snapPoint = useSyncExternalStore(
+    store.subscribe,
+    store.getSelectedPoint,
+  );
+  if (!snapPoint) {
+    return null;
+  }
+
   return (
     <View
       testID="chart-crosshair"

@@ -10,6 +10,7 @@ import ChartLegend from './ChartLegend';
 import ChartPlot from './ChartPlot';
 import ChartReadout from './ChartReadout';
 import { computeChartLayout } from './model/chartLayout';
+import { computeReadoutLayout } from './model/readoutLayout';
 import { hasValue } from './model/segments';
 import { createSnapPoints } from './model/snapPoints';
 import { applyBandStyles, applyLineStyles } from './seriesStyles';
@@ -97,7 +98,20 @@ const TimeSeriesChart = ({
       height,
     });
     const snapPoints = createSnapPoints(allSeries, layout.getX);
-    return { styledLines, styledBands, allSeries, layout, snapPoints };
+    const readoutLayout = computeReadoutLayout({
+      snapPoints,
+      decimals,
+      width,
+      fontScale: Math.min(fontScale, maxFontScales.content),
+    });
+    return {
+      styledLines,
+      styledBands,
+      allSeries,
+      layout,
+      snapPoints,
+      readoutLayout,
+    };
   }, [
     lines,
     bands,
@@ -124,19 +138,6 @@ const TimeSeriesChart = ({
   const handleLayout = ({ nativeEvent }) =>
     setWidth(Math.round(nativeEvent.layout.width) || width);
 
-  const cellCount = Math.max(
-    ...model.snapPoints.map(({ entries }) => entries.length),
-  );
-  const renderDefaultReadout = snapPoint => (
-    <ChartReadout
-      snapPoint={snapPoint}
-      cellCount={cellCount}
-      textWidth={width / Math.min(fontScale, maxFontScales.content)}
-      hasBands={model.styledBands.length > 0}
-      decimals={decimals}
-    />
-  );
-
   return (
     <View onLayout={handleLayout} style={styles.chart}>
       <ChartCrosshair
@@ -145,7 +146,8 @@ const TimeSeriesChart = ({
         defaultDate={defaultDate}
         decimals={decimals}
         summary={summary}
-        renderReadout={renderReadout ?? renderDefaultReadout}
+        readoutLayout={model.readoutLayout}
+        renderReadout={renderReadout}
         testID={testID}
       >
         <ChartPlot

@@ -16,6 +16,8 @@ import CardQueryView from './CardQueryView';
 import { useBudgetForm } from './useBudgetForm';
 
 const MAX_INPUT_LENGTH = 16;
+/** A longer unit would crowd out the price, so it goes below the field. */
+const MAX_SUFFIX_LENGTH = 6;
 
 const getPlaceholderKey = (budget, isDirty) => {
   if (isDirty) {
@@ -34,6 +36,7 @@ const BudgetCard = ({
   onFocus,
 }) => {
   const { t } = useTranslation('forecasts');
+  const unit = formatPriceUnit(commodity);
   const [isFocused, setIsFocused] = useState(false);
   const { form, changePrice, cancelEditing, removeBudget, isRemoving } =
     useBudgetForm({
@@ -71,11 +74,11 @@ const BudgetCard = ({
           <View style={styles.body}>
             <Columns>
               <TextField
-                aria-label={t('budget.field', {
-                  unit: formatPriceUnit(commodity),
-                })}
+                aria-label={t('budget.field', { unit })}
                 placeholder={t('budget.placeholder')}
-                suffix={formatPriceUnit(commodity)}
+                {...(unit.length > MAX_SUFFIX_LENGTH
+                  ? { hint: unit }
+                  : { suffix: unit })}
                 inputMode="decimal"
                 maxLength={MAX_INPUT_LENGTH}
                 value={form.values.price}

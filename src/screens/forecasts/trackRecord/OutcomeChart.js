@@ -21,13 +21,15 @@ const OutcomeChart = ({ commodity, horizon }) => {
         {
           id: 'actuals',
           label: t('charts:series.actuals'),
-          role: 'history',
+          role: 'highlight',
+          spansGaps: false,
           points: toPoints('actual'),
         },
         {
           id: 'median',
           label: t('trackRecord.pastMedian'),
-          role: 'median',
+          role: 'reference',
+          color: 'primary',
           spansGaps: false,
           points: toPoints('p50'),
         },

@@ -1,0 +1,60 @@
+import { max } from 'victory-vendor/d3-array';
+
+import { formatPrice } from '../../../format';
+
+/** A cell also holds a label of about this many characters. */
+const MIN_CHARACTER_COUNT = 12;
+const CELL_GAP = 3;
+
+/** In order of preference. `columnShares` sums to at most 1. */
+const READOUT_FORMATS = [
+  {
+    variant: 'bodyStrong',
+    characterWidth: 8.7,
+    columnShares: [0.25, 0.39, 0.36],
+  },
+  { variant: 'label', characterWidth: 7.6, columnShares: [0.28, 0.36, 0.36] },
+  { variant: 'label', characterWidth: 7.6, columnShares: [0.5, 0.5] },
+  { variant: 'label', characterWidth: 7.6, columnShares: [1] },
+];
+
+/**
+ * Chooses a readout grid that holds every snap point, so that the chart below
+ * does not move while the crosshair does.
+ *
+ * @returns {{variant: string, cellWidths: number[]}}
+ */
+export const computeReadoutLayout = ({
+  snapPoints,
+  decimals,
+  width,
+  fontScale,
+}) => {
+  const entries = snapPoints.flatMap(snapPoint => snapPoint.entries);
+  const hasBands = entries.some(({ series }) => series.isBand);
+  const maxValue = max(entries, ({ point }) => point.value ?? point.high);
+  const valueLength = formatPrice(maxValue, decimals).length;
+  const characterCount = Math.max(
+    MIN_CHARACTER_COUNT,
+    hasBands ? 2 * valueLength + 1 : valueLength,
+  );
+
+  const { variant, columnShares } =
+    READOUT_FORMATS.find(
+      format =>
+        characterCount * format.characterWidth * fontScale + CELL_GAP <=
+        format.columnShares.at(-1) * width,
+    ) ?? READOUT_FORMATS.at(-1);
+
+  const cellWidths = Array.from(
+    { length: max(snapPoints, snapPoint => snapPoint.entries.length) },
+    (_, index) => {
+      // Only the ranges of bands need more room than the first column.
+      const share = hasBands
+        ? columnShares[index % columnShares.length]
+        : 1 / columnShares.length;
+      return Math.floor(share * width);
+    },
+  );
+  return { variant, cellWidths };
+};
