@@ -5,6 +5,15 @@ import { ERROR_KIND, toApiError } from '../api/ApiError';
 const STALE_AFTER_SECONDS = 60;
 const REPORTED_ERROR_KINDS = [ERROR_KIND.invalidResponse, ERROR_KIND.unknown];
 
+/** Reports `error` if it indicates a defect, and returns its serializable form. */
+export const reportRequestError = (error, crashReporter) => {
+  const apiError = toApiError(error);
+  if (REPORTED_ERROR_KINDS.includes(apiError.kind)) {
+    crashReporter.captureError(error);
+  }
+  return apiError.toJSON();
+};
+
 const sendRequest = async ({ isPublic, ...options }, { signal, extra }) => {
   const { apiClient, services } = extra;
   const request = isPublic ? apiClient.requestPublic : apiClient.request;
@@ -12,11 +21,7 @@ const sendRequest = async ({ isPublic, ...options }, { signal, extra }) => {
     const { data, status, headers } = await request({ ...options, signal });
     return { data, meta: { status, etag: headers.etag } };
   } catch (error) {
-    const apiError = toApiError(error);
-    if (REPORTED_ERROR_KINDS.includes(apiError.kind)) {
-      services.crashReporter.captureError(error);
-    }
-    return { error: apiError.toJSON() };
+    return { error: reportRequestError(error, services.crashReporter) };
   }
 };
 

@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { getApiClient } from '../api/apiClient';
+import { createAnswerMiddleware } from './assistant/answerMiddleware';
 import { baseApi } from './baseApi';
 import './endpoints';
 import { createConsistencyMiddleware } from './listeners';
@@ -28,7 +29,10 @@ export const createStore = services => {
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(createConsistencyMiddleware(services.crashReporter))
+        .prepend(
+          createConsistencyMiddleware(services.crashReporter),
+          createAnswerMiddleware({ apiClient, services }),
+        )
         .concat(baseApi.middleware),
     // The default waits for an animation frame, which a background app lacks.
     enhancers: getDefaultEnhancers =>

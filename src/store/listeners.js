@@ -12,6 +12,7 @@ import { conversationsApi } from './endpoints/conversations';
 import { forecastsApi, selectForecastList } from './endpoints/forecasts';
 import { refetchQuery, refreshContent } from './refreshContent';
 import { purgeRevokedContent } from './revocation';
+import { answerCompleted } from './slices/assistantSlice';
 import {
   selectDataOwner,
   selectIsSignedIn,
@@ -48,7 +49,8 @@ const storeReceivedUser = {
 
 const reloadStaleUserOnContact = {
   predicate: (action, state) =>
-    isFulfilled(action) && isContentRequest(action, state),
+    answerCompleted.match(action) ||
+    (isFulfilled(action) && isContentRequest(action, state)),
   effect: (_action, { dispatch }) =>
     dispatch(
       baseApi.util.prefetch(getCurrentUser.name, undefined, {

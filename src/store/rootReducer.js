@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { userDataCleared } from './actions';
 import { baseApi } from './baseApi';
+import { assistantSlice } from './slices/assistantSlice';
 import { connectivitySlice } from './slices/connectivitySlice';
 import { invalidForecastsSlice } from './slices/invalidForecastsSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
@@ -9,6 +10,7 @@ import { sessionSlice } from './slices/sessionSlice';
 import { settingsSlice } from './slices/settingsSlice';
 
 const combinedReducer = combineSlices(
+  assistantSlice,
   baseApi,
   connectivitySlice,
   invalidForecastsSlice,

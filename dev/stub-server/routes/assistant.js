@@ -8,6 +8,7 @@ import {
 import { getLatestForecast } from './market.js';
 
 const PARTIAL_EVENT_COUNT = 3;
+const PAGE_SIZE = 30;
 
 const createChart = (title, unit, forecast) => {
   const createBand = (name, lowKey, highKey) => ({
@@ -45,7 +46,7 @@ const createChart = (title, unit, forecast) => {
   };
 };
 
-/** Every question gets the forecast of the commodity that it names, or of the first entitled one. */
+/** Every question gets the forecast of the commodity that it names, of its context, or of the first entitled one. */
 const createAnswer = request => {
   const commodities = request.state.commodities.filter(({ code }) =>
     request.user.entitlements.includes(code),
@@ -54,7 +55,11 @@ const createAnswer = request => {
   const { code, name, currency, unit } =
     commodities.find(commodity =>
       question.includes(commodity.name.toLowerCase()),
-    ) ?? commodities[0];
+    ) ??
+    commodities.find(
+      commodity => commodity.code === request.body.contextCommodityCode,
+    ) ??
+    commodities[0];
   const forecast = getLatestForecast(request, code);
   const { p10, p50, p90 } = forecast.horizonPoints.at(-1);
   return {
@@ -104,6 +109,7 @@ const storeExchange = ({ state, user, body }, answer) => {
     ? getConversation(user, body.conversationId)
     : createEntity(state, 'conversation', { title: chart.title, messages: [] });
   const question = createEntity(state, 'message', {
+    id: body.requestId,
     role: 'user',
     status: 'done',
     text: body.question,
@@ -161,22 +167,30 @@ export const assistantRoutes = {
     return createEventStreamResponse(events);
   },
 
-  'GET /assistant/conversations': ({ user }) =>
-    createJsonResponse({
-      items: user.conversations.map(({ id, title, createdAt, messages }) => ({
-        id,
-        title,
-        createdAt,
-        updatedAt: messages.at(-1).createdAt,
-      })),
-    }),
+  'GET /assistant/conversations': ({ user, query }) => {
+    const startIndex = Number(query.cursor ?? 0);
+    const endIndex = startIndex + PAGE_SIZE;
+    return createJsonResponse({
+      nextCursor:
+        endIndex < user.conversations.length ? String(endIndex) : undefined,
+      items: user.conversations
+        .slice(startIndex, endIndex)
+        .map(({ id, title, createdAt, messages }) => ({
+          id,
+          title,
+          createdAt,
+          updatedAt: messages.at(-1).createdAt,
+        })),
+    });
+  },
 
   'GET /assistant/conversations/:id': ({ user, id }) =>
     createJsonResponse(getConversation(user, id)),
 
   'DELETE /assistant/conversations/:id': ({ user, id }) => {
+    const conversation = getConversation(user, id);
     user.conversations = user.conversations.filter(
-      conversation => conversation.id !== id,
+      other => other !== conversation,
     );
     return NO_CONTENT;
   },

@@ -1,3 +1,4 @@
+import { ERROR_KIND } from '../../api/ApiError';
 import { zConversationList } from '../../api/generated/schemas';
 import { conversationSchema } from '../../api/schemas';
 import { baseApi } from '../baseApi';
@@ -26,10 +27,14 @@ export const conversationsApi = baseApi.injectEndpoints({
       }),
     }),
     deleteConversation: build.mutation({
-      query: conversationId => ({
-        method: 'delete',
-        url: getConversationUrl(conversationId),
-      }),
+      queryFn: async (conversationId, _api, _options, sendRequest) => {
+        const result = await sendRequest({
+          method: 'delete',
+          url: getConversationUrl(conversationId),
+        });
+        const isAlreadyDeleted = result.error?.kind === ERROR_KIND.notFound;
+        return isAlreadyDeleted ? { data: null } : result;
+      },
       onQueryStarted: updateCacheOnSuccess(
         'listConversations',
         (data, conversationId) =>

@@ -1,0 +1,27 @@
+import { expect } from '@playwright/test';
+import { openTab, signIn } from './app.js';
+
+export const getButton = (page, name) =>
+  page.getByRole('button', { name, exact: true });
+
+export const getInput = page => page.getByLabel('Your question');
+
+export const getLastAnswer = page => page.getByTestId('answer').last();
+
+export const openAssistant = async (page, login) => {
+  await signIn(page, login);
+  await openTab(page, 'Assistant');
+  await expect(page.getByTestId('starter')).toHaveCount(4);
+};
+
+export const sendQuestion = async (page, question) => {
+  await getInput(page).fill(question);
+  await getButton(page, 'Send').click();
+};
+
+/** Sends `question` and waits until its answer has ended. */
+export const askQuestion = async (page, question) => {
+  await sendQuestion(page, question);
+  await expect(page.getByTestId('question').last()).toHaveText(question);
+  await expect(getButton(page, 'Send')).toBeVisible();
+};

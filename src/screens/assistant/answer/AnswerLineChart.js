@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import TimeSeriesChart from '../../../components/charts/TimeSeriesChart';
+import { formatDate } from '../../../format';
+import { toTimeSeries } from './chartSeries';
+
+const PLOT_HEIGHT = 170;
+
+const AnswerLineChart = ({ chart, decimals }) => {
+  const { t } = useTranslation('assistant');
+  const { lines, bands, startDate, endDate } = useMemo(
+    () => toTimeSeries(chart),
+    [chart],
+  );
+  return (
+    <TimeSeriesChart
+      testID="answer-line-chart"
+      lines={lines}
+      bands={bands}
+      unit={chart.unit}
+      decimals={decimals}
+      dividerDate={chart.dividerDate}
+      height={PLOT_HEIGHT}
+      summary={t('chart.summary', {
+        title: chart.title,
+        names: lines.map(({ label }) => label).join(', '),
+        startDate: formatDate(startDate, 'long'),
+        endDate: formatDate(endDate, 'long'),
+      })}
+    />
+  );
+};
+
+export default AnswerLineChart;

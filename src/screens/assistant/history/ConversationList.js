@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet } from 'react-native';
+import { groups } from 'victory-vendor/d3-array';
+
+import Notice from '../../../components/Notice';
+import OfflineBanner from '../../../components/OfflineBanner';
+import SectionLabel from '../../../components/SectionLabel';
+import SkeletonRows from '../../../components/SkeletonRows';
+import StateView from '../../../components/StateView';
+import { formatDayHeading } from '../../../format';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { flattenPages } from '../../../store/pagination';
+import { spacing } from '../../../theme';
+import CardCell from '../../forecasts/CardCell';
+import ConversationRow from './ConversationRow';
+
+const groupByDay = conversations =>
+  groups(conversations, ({ updatedAt }) => formatDayHeading(updatedAt)).map(
+    ([key, data]) => ({ key, data }),
+  );
+
+const ConversationList = ({ query, onOpen, onAsk }) => {
+  const { t } = useTranslation('assistant');
+  const refreshControl = useRefreshControl(query.refetch);
+  const {
+    currentData,
+    hasNextPage,
+    isFetching,
+    isFetchNextPageError,
+    fetchNextPage,
+  } = query;
+
+  const nextPageState = isFetchNextPageError ? (
+    <Notice
+      tone="error"
+      message={t('history.nextPageFailed')}
+      actionLabel={t('common:actions.retry')}
+      onAction={fetchNextPage}
+    />
+  ) : (
+    <SkeletonRows rowCount={2} />
+  );
+
+  return (
+    <SectionList
+      testID="conversation-list"
+      sections={groupByDay(flattenPages(currentData))}
+      renderSectionHeader={({ section }) => (
+        <SectionLabel style={styles.day}>{section.key}</SectionLabel>
+      )}
+      renderItem={({ item, index, section }) => (
+        <CardCell index={index} count={section.data.length}>
+          <ConversationRow conversation={item} onOpen={onOpen} />
+        </CardCell>
+      )}
+      ListHeaderComponent={
+        <OfflineBanner query={query} style={styles.spaced} />
+      }
+      ListEmptyComponent={
+        isFetching ? null : (
+          <StateView
+            icon="message-text-outline"
+            title={t('history.empty.title')}
+            message={t('history.empty.message')}
+            actionLabel={t('history.empty.action')}
+            onAction={onAsk}
+          />
+        )
+      }
+      ListFooterComponent={hasNextPage ? nextPageState : null}
+      ListFooterComponentStyle={styles.spaced}
+      onEndReached={
+        hasNextPage && !isFetching && !isFetchNextPageError
+          ? () => fetchNextPage()
+          : undefined
+      }
+      stickySectionHeadersEnabled={false}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+export default ConversationList;
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: spacing.lg, paddingTop: 0 },
+  day: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  spaced: { marginTop: spacing.md },
+});

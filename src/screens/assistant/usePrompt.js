@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCommodity } from '../../hooks/useCommodities';
+import { formatInlineName } from './welcome/starters';
+
+/** Returns "Ask about wheat", or "Ask about your markets" without a `commodityCode`. */
+export const usePrompt = commodityCode => {
+  const { t } = useTranslation('assistant');
+  const commodity = useCommodity(commodityCode);
+  return commodity
+    ? t('welcome.commodityTitle', { name: formatInlineName(commodity) })
+    : t('welcome.title');
+};
