@@ -16,6 +16,8 @@ import (
 	"sheaf/server/internal/oapi"
 )
 
+const notEntitledText = "Not included in your access."
+
 // Services are the sources of an answer's data.
 type Services struct {
 	Market    *market.Service
@@ -51,13 +53,15 @@ type Answer struct {
 
 // RestrictTo returns the answer, or a refusal if principal lacks one of its entitlements.
 func (a Answer) RestrictTo(principal account.Principal) Answer {
-	if err := principal.RequireEntitlement(a.Entitlements...); err != nil {
+	if !hasEntitlements(principal, a.Entitlements) {
 		a.Text, a.Chart, a.Sources, a.Suggestions = notEntitledText, nil, []oapi.AnswerSource{}, []string{}
 	}
 	return a
 }
 
-const notEntitledText = "Not included in your access."
+func hasEntitlements(principal account.Principal, codes []string) bool {
+	return principal.RequireEntitlement(codes...) == nil
+}
 
 // ComposeAnswer interprets question and answers it from the data that principal may see.
 func (s Services) ComposeAnswer(ctx context.Context, principal account.Principal, question Question) (Answer, error) {
@@ -122,7 +126,7 @@ func (c *composer) compose(ctx context.Context) error {
 		return handler.compose(c, ctx)
 	}
 	c.selectSubjects()
-	if len(c.entitled) == 0 || c.principal.RequireEntitlement(slices.Concat(c.query.CommodityCodes, handler.entitlements)...) != nil {
+	if len(c.entitled) == 0 || !hasEntitlements(c.principal, slices.Concat(c.query.CommodityCodes, handler.entitlements)) {
 		c.addSentence(notEntitledText)
 		c.suggestStarters()
 		return nil

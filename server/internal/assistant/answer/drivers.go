@@ -62,7 +62,7 @@ func (c *composer) addOtherDrivers(s subject, leading oapi.Driver) {
 		case 0:
 			return nil
 		case 1:
-			return []string{appendVerb(inlineDriverName(drivers[0].Name), singularVerb, pluralVerb) + " (" + c.formatContribution(drivers[0].Contribution) + ")"}
+			return []string{appendVerb(formatInlineDriver(drivers[0].Name), singularVerb, pluralVerb) + " (" + c.formatContribution(drivers[0].Contribution) + ")"}
 		default:
 			return []string{joinList(mapSlice(drivers, c.formatDriver)) + " " + pluralVerb}
 		}
@@ -89,7 +89,7 @@ func (c *composer) formatContribution(contribution float64) string {
 }
 
 func (c *composer) formatDriver(driver oapi.Driver) string {
-	return inlineDriverName(driver.Name) + " (" + c.formatContribution(driver.Contribution) + ")"
+	return formatInlineDriver(driver.Name) + " (" + c.formatContribution(driver.Contribution) + ")"
 }
 
 func getDriverName(driver oapi.Driver) string { return driver.Name }

@@ -29,7 +29,7 @@ func (c *composer) composeReaction(ctx context.Context) error {
 	effect := shock.ComputeEffect(t.P50, t.Date.DaysSince(s.forecast.AsOfDate), s.PriceDecimals)
 
 	c.addSentence("If %s %s %s%%, %s would be at %s on %s instead of %s, a difference of %s (%s).",
-		inlineDriverName(result.Driver), selectBySign(result.ShockPct, "rose", "fell", "changed"), c.formatTypedNumber(math.Abs(result.ShockPct), 0),
+		formatInlineDriver(result.Driver), selectBySign(result.ShockPct, "rose", "fell", "changed"), c.formatTypedNumber(math.Abs(result.ShockPct), 0),
 		s.getInlineName(), c.formatKeyPrice(effect.Shifted, s), c.formatDate(t.Date),
 		c.FormatPrice(effect.Baseline, s.Commodity), c.FormatSignedNumber(effect.Difference, s.PriceDecimals),
 		emphasize(c.FormatSignedPercent(effect.DifferencePct)))
@@ -65,9 +65,9 @@ func (c *composer) requireDriver(s subject, driverNames []string) bool {
 		c.addSuggestions(questionForecast)
 		return false
 	case c.query.Driver != "":
-		c.addSentence("Your provider hasn’t published how the %s price reacts to %s.", s.getInlineName(), inlineDriverName(c.query.Driver))
+		c.addSentence("Your provider hasn’t published how the %s price reacts to %s.", s.getInlineName(), formatInlineDriver(c.query.Driver))
 	}
-	c.askQuestion("For "+s.getInlineName()+" I can change "+joinList(mapSlice(driverNames, inlineDriverName))+". Which driver do you mean?", driverNames...)
+	c.askQuestion("For "+s.getInlineName()+" I can change "+joinList(mapSlice(driverNames, formatInlineDriver))+". Which driver do you mean?", driverNames...)
 	return false
 }
 
@@ -85,7 +85,7 @@ func (c *composer) requireShock() bool {
 	if sign != 0 {
 		options = []float64{10 * sign, 20 * sign, market.MaxShockPct * sign}
 	}
-	c.askQuestion("By how much should "+inlineDriverName(c.query.Driver)+" change?", mapSlice(options, c.formatShock)...)
+	c.askQuestion("By how much should "+formatInlineDriver(c.query.Driver)+" change?", mapSlice(options, c.formatShock)...)
 	return false
 }
 
@@ -95,6 +95,6 @@ func (c *composer) formatShock(shockPct float64) string {
 
 func (c *composer) suggestShock(driver oapi.Driver) {
 	if canShock(driver) && c.principal.HasEntitlement(account.EntitlementReactionLab) {
-		c.addSuggestions("What if " + appendVerb(inlineDriverName(driver.Name), "rises", "rise") + " 10%?")
+		c.addSuggestions("What if " + appendVerb(formatInlineDriver(driver.Name), "rises", "rise") + " 10%?")
 	}
 }

@@ -66,9 +66,9 @@ func (s subject) getInlineName() string {
 	return s.Name
 }
 
-// inlineDriverName returns a driver's name for use inside a sentence: "export
+// formatInlineDriver returns a driver's name for use inside a sentence: "export
 // demand", but "Ukraine exports".
-func inlineDriverName(name string) string {
+func formatInlineDriver(name string) string {
 	lowerName := strings.ToLower(name)
 	if firstWord, _, _ := strings.Cut(lowerName, " "); name == capitalize(lowerName) && interpret.IsOrdinaryWord(firstWord) {
 		return lowerName

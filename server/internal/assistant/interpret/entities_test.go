@@ -112,6 +112,14 @@ func TestParseQuestion_MatchesPublishedDrivers(t *testing.T) {
 	}
 }
 
+func TestParseQuestion_ReadsCueWordAsDriverOnlyInScenario(t *testing.T) {
+	markets := []Market{newTestMarket("CORN", "Corn", oapi.CategoryGrains, "Seasonality", "Weather")}
+
+	assert.Equal(t, oapi.IntentSeasonal, parseConversation(markets, "corn seasonality").Query.Intent)
+	assert.Equal(t, "Seasonality", parseConversation(markets, "corn with seasonality +10%").Query.Driver)
+	assert.Equal(t, "Weather", parseConversation(markets, "run a scenario on corn", "Weather").Query.Driver)
+}
+
 func TestParseQuestion_ReadsHorizons(t *testing.T) {
 	for phrase, expected := range map[string]int{
 		"12w": 12, "next quarter": 12, "in a month": 4, "in a fortnight": 2, "half a year out": 26,

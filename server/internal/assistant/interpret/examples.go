@@ -10,7 +10,7 @@ import (
 )
 
 // distractorInterval selects the examples that are also trained with a
-// background sentence in front: every distractorInterval-th one.
+// distractor in front: every distractorInterval-th one.
 const distractorInterval = 4
 
 // exampleDate is the date on which the examples are asked.
@@ -74,7 +74,7 @@ func buildTrainingSet(vocabulary *vocabulary, examples []example) []labeledFeatu
 		addSample(example.intent, example.words)
 		if index%distractorInterval == 0 && example.intent != intentFollowUp {
 			distractor := distractors[index/distractorInterval%len(distractors)]
-			addSample(example.intent, slices.Concat(distractor, []string{"."}, example.words, []string{"?"}))
+			addSample(example.intent, slices.Concat(distractor, example.words, []string{"?"}))
 		}
 	}
 	return trainingSet

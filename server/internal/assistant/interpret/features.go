@@ -24,11 +24,8 @@ func (f featureVector) add(name string, value float64) { f[name] = max(f[name], 
 func extractFeatures(parsed parsedText) featureVector {
 	features := featureVector{}
 	conceptWeights := featureVector{}
-	isSelfContained := parsed.getRequest().hasConcept(commodityPlaceholder, groupPlaceholder, "all_markets")
-	for _, segment := range parsed.segments {
-		if isSelfContained {
-			segment.weight *= segment.weight // The request needs its background less.
-		}
+	for index, segment := range parsed.segments {
+		segment.weight = adjustWeight(segment.weight, parsed.getRequest())
 		previous := token{stem: "^"}
 		for _, token := range segment.tokens {
 			if token.endsClause() || token.is("the") {
@@ -42,7 +39,7 @@ func extractFeatures(parsed parsedText) featureVector {
 			for _, concept := range token.concepts {
 				conceptWeights.add(concept, segment.weight)
 			}
-			if token.isRare {
+			if token.isRare && index == 0 {
 				conceptWeights.add("rare_word", segment.weight*rareWordScale/conceptScale)
 			}
 			previous = token
@@ -61,6 +58,19 @@ func extractFeatures(parsed parsedText) featureVector {
 		}
 	}
 	return features
+}
+
+// adjustWeight raises the background of "is that true?", and lowers that of a
+// request that names its own subject.
+func adjustWeight(weight float64, request tokenList) float64 {
+	switch {
+	case request.hasConcept("verify"):
+		return max(weight, secondaryRequestWeight)
+	case request.hasConcept(commodityPlaceholder, groupPlaceholder, "all_markets"):
+		return weight * weight
+	default:
+		return weight
+	}
 }
 
 func getWordClass(t token) string {

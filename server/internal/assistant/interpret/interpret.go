@@ -74,7 +74,9 @@ func TrainModel() { loadModel() }
 // ParseQuestion interprets input.Question. It is safe for concurrent use.
 func ParseQuestion(input Input) Result {
 	model := loadModel()
-	parsed := model.vocabulary.parseText(input.Question, model.vocabulary.indexMarkets(input.Markets), input.Today)
+	markets := model.vocabulary.indexMarkets(input.Markets)
+	markets.expectsDriver = input.Previous.Intent == oapi.IntentReaction && input.Previous.Driver == ""
+	parsed := model.vocabulary.parseText(input.Question, markets, input.Today)
 	predictions := model.classifier.predict(extractFeatures(parsed))
 	query := buildQuery(parsed, predictions[0].intent, input)
 	isUnderstood := sumProbabilities(predictions, predictions[0].intent, query.Intent, intentFollowUp) >= getMinConfidence(parsed, query)

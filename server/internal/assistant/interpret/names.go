@@ -21,7 +21,7 @@ const (
 )
 
 // name is the meaning of a phrase. Depending on kind, key is a commodity code,
-// a group's categories or codes, or a driver topic.
+// a group's categories or codes, or a driver topic (empty for a published driver).
 type name struct {
 	kind nameKind
 	key  string
@@ -49,6 +49,8 @@ type marketIndex struct {
 	names      trie[name]
 	// newWords are the words of published names that the vocabulary lacks.
 	newWords []string
+	// expectsDriver is set after the assistant has asked for a driver.
+	expectsDriver bool
 }
 
 func (v *vocabulary) indexMarkets(markets []Market) *marketIndex {
@@ -92,6 +94,11 @@ func (m *marketIndex) matchName(tokens tokenList, start int) (token, int) {
 	text := tokens[start:end].joinText()
 	switch names[0].kind {
 	case nameDriver:
+		// A driver named "Seasonality" must not hide that word from other questions.
+		isCueWord := names[0].key == "" && !slices.ContainsFunc(tokens[start:end], func(t token) bool { return len(t.concepts) == 0 })
+		if isCueWord && !m.expectsDriver && !mentionsShock(tokens) {
+			return token{}, 0
+		}
 		driver := newPlaceholder(driverPlaceholder, driverEntity{text, m.vocabulary.listDriverTerms(tokens[start:end])})
 		if tokens[start:end].hasConcept("harvest") {
 			driver.concepts = append(driver.concepts, "harvest") // It is also a season.
@@ -104,6 +111,10 @@ func (m *marketIndex) matchName(tokens tokenList, start int) (token, int) {
 	default:
 		return newPlaceholder(commodityPlaceholder, commodityEntity{text: text, key: text}), end
 	}
+}
+
+func mentionsShock(tokens tokenList) bool {
+	return slices.ContainsFunc(tokens, func(t token) bool { return t.is("%") || t.hasConcept("condition", "simulate") })
 }
 
 // matchNameExceptCurrency leaves "euro" alone, which is a driver only outside a price.

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"slices"
 
+	"sheaf/server/internal/calendar"
 	"sheaf/server/internal/oapi"
 )
 
@@ -28,7 +29,7 @@ func buildQuery(parsed parsedText, class oapi.Intent, input Input) Query {
 	if class == intentFollowUp {
 		query.Intent = resolveFollowUpIntent(parsed, input.Previous)
 	}
-	if class == oapi.IntentHistory && hasOnlyFutureTime(parsed) {
+	if class == oapi.IntentHistory && hasOnlyFutureTime(parsed, input.Today) {
 		query.Intent = oapi.IntentForecast
 	}
 	if query.Intent == oapi.IntentHelp || query.Intent == oapi.IntentUnsupported {
@@ -66,9 +67,12 @@ func buildQuery(parsed parsedText, class oapi.Intent, input Input) Query {
 	return query
 }
 
-// hasOnlyFutureTime detects "oats in March": a date with no sign of the past is the next one.
-func hasOnlyFutureTime(parsed parsedText) bool {
-	return parsed.hasConcept(datePlaceholder) &&
+// hasOnlyFutureTime detects "oats in March": a date with no sign of the past is the
+// next one, if that is the nearer one.
+func hasOnlyFutureTime(parsed parsedText, today calendar.Date) bool {
+	const halfYearWeeks = 26
+	dates := listEntities[dateEntity](parsed.findSegment(datePlaceholder))
+	return len(dates) > 0 && dates[0](today, false).Start.Before(today.AddWeeks(halfYearWeeks)) &&
 		!parsed.hasConcept(pastDurationPlaceholder, "past", "since", "history", "previous", "change", "extreme", "average", "outcome", "now")
 }
 

@@ -13,7 +13,10 @@ const (
 
 	// minPreambleLength is the token count from which the start of a sentence
 	// is separated from a request that follows in the same sentence.
-	minPreambleLength  = 5
+	minPreambleLength = 5
+	// maxUnsplitLength is the token count beyond which only the last clause of a
+	// statement counts as the request.
+	maxUnsplitLength   = 24
 	maxSignatureLength = 4
 )
 
@@ -30,12 +33,17 @@ func splitSegments(tokens tokenList) []segment {
 	hasRequest := slices.ContainsFunc(sentences, isRequest)
 	var segments []segment
 	weight := requestWeight
+	hasCompleteQuestion := slices.ContainsFunc(sentences, func(s tokenList) bool { return isQuestion(s) && slices.ContainsFunc(s, isSubject) })
 	for _, sentence := range slices.Backward(sentences) {
-		if hasRequest && !isRequest(sentence) {
+		isAside := hasCompleteQuestion && !isQuestion(sentence) && !slices.ContainsFunc(sentence, isSubject)
+		if hasRequest && !isRequest(sentence) || isAside {
 			segments = append(segments, segment{sentence, backgroundWeight})
 			continue
 		}
 		start := findRequestStart(sentence)
+		if !hasRequest && len(sentence) > maxUnsplitLength {
+			start = findLastClauseStart(sentence)
+		}
 		segments = append(segments, segment{sentence[start:], weight})
 		if start > 0 {
 			segments = append(segments, segment{sentence[:start], weight * preambleWeight})
@@ -78,8 +86,10 @@ func hasAnyConcept(tokens tokenList) bool {
 	return slices.ContainsFunc(tokens, func(t token) bool { return len(t.concepts) > 0 })
 }
 
+func isQuestion(sentence tokenList) bool { return sentence.at(len(sentence) - 1).is("?") }
+
 func isRequest(sentence tokenList) bool {
-	return sentence.at(len(sentence)-1).is("?") || sentence.hasConcept("request") ||
+	return isQuestion(sentence) || sentence.hasConcept("request") ||
 		opensQuestion(sentence, sentence.skipWords(0, "so", "and", "but", "now", "just")) || findRequestStart(sentence) > 0
 }
 
@@ -109,4 +119,12 @@ func findRequestStart(sentence tokenList) int {
 		}
 	}
 	return 0
+}
+
+func findLastClauseStart(sentence tokenList) int {
+	start := len(sentence) - minPreambleLength
+	for start > 0 && !sentence[start-1].endsClause() && !sentence[start-1].is("so", "but") {
+		start--
+	}
+	return start
 }

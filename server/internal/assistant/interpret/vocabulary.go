@@ -16,7 +16,8 @@ import (
 //go:embed data/vocabulary data/examples data/distractors.txt data/dictionary/*.txt
 var dataFiles embed.FS
 
-// Spelling priorities: of two equally near words, the higher sum wins.
+// Each occurrence of a word in the data files adds to its priority. Of two words
+// that are equally near to a typo, the higher sum wins.
 const (
 	examplePriority    = 1
 	vocabularyPriority = 5
@@ -26,7 +27,8 @@ const (
 // vocabulary holds the files of data/vocabulary. It is immutable once loaded.
 type vocabulary struct {
 	// stems has an entry for every word of the vocabulary files and examples.
-	stems          map[string]string
+	stems map[string]string
+	// stemPriorities also covers the common English words.
 	stemPriorities map[string]int
 	speller        *speller
 	rewrites       trie[[]string]

@@ -1,6 +1,6 @@
 # Replacements by the exact phrases that they replace, applied before any other analysis.
-what is: whats, wats, wots, what s
-what: wat, wht, wot, wut
+what is: whats, wats, wots, what s, wht is
+what: wat, wot, wut, wht
 where is: wheres
 how is: hows
 how: hw
@@ -120,3 +120,4 @@ p75: p seventy five, p 75
 6 weeks: a month and a half, month and a half
 twelve: a dozen
 from abroad: from turkey, in turkey, to turkey
+wheat forecast: wht fcst, wht forecast
