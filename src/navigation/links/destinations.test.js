@@ -1,4 +1,4 @@
-import { parseLink } from './destinations';
+import { getNotificationDestination, parseLink } from './destinations';
 
 const BRIEFING_ID = '3f2b8c1e-5d4a-4b6f-9a7c-1e2d3c4b5a69';
 
@@ -30,4 +30,10 @@ test.each([
   'sheaf://briefings/..%2Fme',
 ])('%s is invalid', url => {
   expect(parseLink(url)).toBeNull();
+});
+
+test('a briefing notification has the destination of its link', () => {
+  expect(
+    getNotificationDestination({ kind: 'briefing', briefingId: BRIEFING_ID }),
+  ).toEqual(parseLink(`sheaf://briefings/${BRIEFING_ID}`));
 });

@@ -16,7 +16,7 @@ export default {
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Sheaf ran into a problem. Restart it to carry on.',
+    message: 'Restart Sheaf to continue.',
     restart: 'Restart',
   },
 };
