@@ -35,13 +35,13 @@ const composeForecastSummary = (commodity, { path, lastPrice }) => {
   const verb = ['ease to', 'hold at', 'rise to'][
     Math.sign(p50 - lastPrice) + 1
   ];
-  return `${commodity.name} is forecast to ${verb} ${formatPriceWithUnit(p50, commodity)} by ${formatDate(date)}.`;
+  return `We expect the price to ${verb} ${formatPriceWithUnit(p50, commodity)} by ${formatDate(date)}.`;
 };
 
 const composeLeadSentence = (commodity, { drivers }) => {
   const { name, direction } = findStrongestDriver(drivers);
-  const effect = direction === 'up' ? 'draws support' : 'is under pressure';
-  return `${commodity.name} ${effect} from ${formatDriverPhrase(name)}.`;
+  const effect = direction === 'up' ? 'draw support' : 'are under pressure';
+  return `${commodity.name} prices ${effect} from ${formatDriverPhrase(name)}.`;
 };
 
 const composeRangeSentence = (commodity, { bands }) => {
@@ -55,7 +55,7 @@ const composeOverview = (commodity, forecast, news) => {
     .filter(item => item.commodityCodes.includes(commodity.code))
     .map(item => `- [${item.headline}](${item.url}). ${item.rationale}`);
   return [
-    `${composeLeadSentence(commodity, forecast)} It stood at **${lastPrice}** on ${formatDate(forecast.lastPriceDate)}. ${composeRangeSentence(commodity, forecast)}`,
+    `${composeLeadSentence(commodity, forecast)} The last price was **${lastPrice}** on ${formatDate(forecast.lastPriceDate)}. ${composeRangeSentence(commodity, forecast)}`,
     ...headlines,
   ].join('\n\n');
 };
