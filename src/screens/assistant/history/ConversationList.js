@@ -11,7 +11,7 @@ import { formatDayHeading } from '../../../format';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { flattenPages } from '../../../store/pagination';
 import { spacing } from '../../../theme';
-import CardCell from '../../forecasts/CardCell';
+import CardCell from '../../../components/CardCell';
 import ConversationRow from './ConversationRow';
 
 const groupByDay = conversations =>

@@ -1,0 +1,54 @@
+import { toTimeSeries } from './chartSeries';
+
+const DIVIDER_DATE = '2027-01-08';
+
+const createFan = firstMedian => ({
+  dividerDate: DIVIDER_DATE,
+  series: [
+    { name: 'History', role: 'history', points: [{ x: DIVIDER_DATE, y: 200 }] },
+    {
+      name: 'Median',
+      role: 'median',
+      points: [{ x: DIVIDER_DATE, y: firstMedian }],
+    },
+  ],
+  bands: [
+    {
+      name: 'P10–P90',
+      points: [{ x: DIVIDER_DATE, low: 200, high: firstMedian }],
+    },
+  ],
+});
+
+const listAnchorFlags = ({ lines, bands }) =>
+  [...lines, ...bands].map(({ points }) => points[0].isAnchor);
+
+test('orders points by date and keeps the last of a repeated date', () => {
+  const points = [
+    { x: '2027-02-01', y: 1 },
+    { x: '2027-01-01', y: 2 },
+    { x: '2027-02-01', y: 3 },
+  ];
+
+  expect(toTimeSeries({ series: [{ name: 'Corn', points }] })).toMatchObject({
+    startDate: '2027-01-01',
+    endDate: '2027-02-01',
+    lines: [{ points: [{ value: 2 }, { value: 3 }] }],
+  });
+});
+
+test('a fan that opens from the last price starts with anchors', () => {
+  expect(listAnchorFlags(toTimeSeries(createFan(200)))).toEqual([
+    false,
+    true,
+    true,
+  ]);
+});
+
+test('a forecast value that differs from the last price stays selectable', () => {
+  expect(listAnchorFlags(toTimeSeries(createFan(205)))).toEqual([
+    false,
+    false,
+    false,
+  ]);
+});
