@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatDate } from '../../format';
 import { useServices } from '../../services/ServicesContext';
 import ChartReadout from './ChartReadout';
-import CrosshairGestureArea from './CrosshairGestureArea';
+import HorizontalGestureArea from '../HorizontalGestureArea';
 import CrosshairMarker from './CrosshairMarker';
 import CrosshairSubscriber from './CrosshairSubscriber';
 import { createCrosshairStore } from './model/crosshairStore';
@@ -82,7 +82,7 @@ const ChartCrosshair = ({
       >
         {children}
         <CrosshairMarker store={store} layout={layout} />
-        <CrosshairGestureArea
+        <HorizontalGestureArea
           testID={testID}
           onDrag={store.selectAt}
           onDragEnd={store.clearSelection}

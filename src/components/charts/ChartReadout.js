@@ -21,7 +21,11 @@ const moveBandsForward = ([first, ...others]) => [
  * The date and values of the readout point, in the grid from
  * `computeReadoutLayout`. A drag replaces only the strings in it.
  */
-const ChartReadout = ({ store, layout: { variant, cellWidths }, decimals }) => {
+const ChartReadout = ({
+  store,
+  layout: { variant, cellWidths, isDateInline },
+  decimals,
+}) => {
   const getEntry = ({ entries }, index) =>
     (cellWidths.length > MAX_COLUMN_COUNT
       ? moveBandsForward(entries)
@@ -29,7 +33,10 @@ const ChartReadout = ({ store, layout: { variant, cellWidths }, decimals }) => {
 
   return (
     <View testID="chart-readout" style={styles.readout}>
-      <AppText variant="label" style={styles.date}>
+      <AppText
+        variant="label"
+        style={isDateInline ? { width: cellWidths[0] } : styles.date}
+      >
         <CrosshairSubscriber
           store={store}
           render={({ date }) => formatDate(date, 'medium')}

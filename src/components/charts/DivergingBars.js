@@ -124,7 +124,7 @@ const createStyles = ({ colors }) =>
     list: { gap: spacing.sm },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     fill: { flex: 1 },
-    inlineMeasure: { width: '45%' },
+    inlineMeasure: { width: '43%' },
     track: {
       flex: 1,
       height: BAR_HEIGHT,

@@ -22,7 +22,7 @@ const READOUT_FORMATS = [
  * Chooses a readout grid that holds every snap point, so that the chart below
  * does not move while the crosshair does.
  *
- * @returns {{variant: string, cellWidths: number[]}}
+ * @returns {{variant: string, cellWidths: number[], isDateInline: boolean}}
  */
 export const computeReadoutLayout = ({
   snapPoints,
@@ -56,5 +56,7 @@ export const computeReadoutLayout = ({
       return Math.floor(share * width);
     },
   );
-  return { variant, cellWidths };
+  // The date fills the cell that two columns would leave empty.
+  const isDateInline = columnShares.length === 2 && cellWidths.length % 2 === 1;
+  return { variant, cellWidths, isDateInline };
 };

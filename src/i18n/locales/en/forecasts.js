@@ -20,6 +20,8 @@ export default {
     subject: 'your forecasts',
     subtitle_one: '{{count}} market · {{riseCount}} forecast to rise',
     subtitle_other: '{{count}} markets · {{riseCount}} forecast to rise',
+    shortSubtitle_one: '{{count}} market · {{riseCount}} to rise',
+    shortSubtitle_other: '{{count}} markets · {{riseCount}} to rise',
     sections: { favourites: 'Favourites', markets: 'Markets' },
     columns: 'Last price · 4-week forecast',
     rowDescription:
@@ -110,6 +112,7 @@ export default {
       under: 'Under {{pct}}%',
     },
     chanceCaption: 'chance above it on {{date}}',
+    twoLineChanceCaption: 'chance above it\non {{date}}',
     outsideBands: {
       over: 'Your budget is below the whole P10–P90 range on that date.',
       under: 'Your budget is above the whole P10–P90 range on that date.',
@@ -140,6 +143,7 @@ export default {
     summaryTitle: 'Results',
     coverage: '{{insideCount}} of {{outcomeCount}}',
     outerCoverage: 'ended inside P10–P90',
+    shortOuterCoverage: 'inside P10–P90',
     outerCoverageDetail: 'inside P10–P90\n8 in 10 expected',
     innerCoverageDetail: 'inside P25–P75\n5 in 10 expected',
     error: '{{error}} off',

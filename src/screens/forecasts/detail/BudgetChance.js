@@ -5,10 +5,12 @@ import AppText from '../../../components/AppText';
 import { formatRecentDate } from '../../../format';
 import { sizes } from '../../../theme';
 import Metric from '../Metric';
+import { useIsNarrow } from '../useIsNarrow';
 
 /** The chance of a price above the budget or, without a `probability`, the `placeholder` text. */
 const BudgetChance = ({ probability, placeholder }) => {
   const { t } = useTranslation('forecasts');
+  const isNarrow = useIsNarrow();
   return (
     <View aria-live="polite" style={styles.container}>
       {probability ? (
@@ -16,9 +18,12 @@ const BudgetChance = ({ probability, placeholder }) => {
           value={t(`budget.chance.${probability.qualifier}`, {
             pct: probability.probabilityAbovePct,
           })}
-          caption={t('budget.chanceCaption', {
-            date: formatRecentDate(probability.date),
-          })}
+          caption={t(
+            isNarrow ? 'budget.twoLineChanceCaption' : 'budget.chanceCaption',
+            {
+              date: formatRecentDate(probability.date),
+            },
+          )}
         />
       ) : (
         <AppText variant="caption" color="textSecondary">

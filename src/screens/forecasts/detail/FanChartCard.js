@@ -7,16 +7,16 @@ import Card from '../../../components/Card';
 import FanChart from '../../../components/charts/FanChart';
 import { getHorizonPoint } from '../../../components/charts/model/fanSeries';
 import Divider from '../../../components/Divider';
+import TextLink from '../../../components/TextLink';
 import {
   formatDateTime,
   formatPercent,
   formatRecentDate,
 } from '../../../format';
 import { spacing } from '../../../theme';
-import HorizonSelector from '../HorizonSelector';
+import HorizonSelector from '../../../components/HorizonSelector';
 import ChartGuideSheet from './ChartGuideSheet';
 import QuantileSheet from './QuantileSheet';
-import TextLink from './TextLink';
 
 const FanChartCard = ({
   commodity,

@@ -11,7 +11,7 @@ import { useMarkForecastRead } from '../../../hooks/useReadState';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useListBudgetsQuery } from '../../../store/endpoints/budgets';
 import { spacing } from '../../../theme';
-import { useHorizon } from '../useHorizon';
+import { useHorizon } from '../../../hooks/useHorizon';
 import BudgetCard from './BudgetCard';
 import FanChartCard from './FanChartCard';
 import ForecastHeader from './ForecastHeader';

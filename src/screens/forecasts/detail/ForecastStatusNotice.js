@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import Notice from '../../../components/Notice';
 import { formatRecentDate } from '../../../format';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { getAgeDays, isForecastStale } from '../forecastAge';
-import { useCurrentTime } from '../useCurrentTime';
 
 /** Marks a superseded or stale forecast; renders nothing for a current one. */
 const ForecastStatusNotice = ({ forecast }) => {

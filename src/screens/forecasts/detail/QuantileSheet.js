@@ -8,13 +8,20 @@ import { formatDate, formatPrice, formatPriceUnit } from '../../../format';
 import { listQuantileRows, QUANTILES } from './quantileTable';
 import ShareCsvButton from './ShareCsvButton';
 
-const MIN_COLUMN_WIDTH = 53;
+const CHARACTER_WIDTH = 8.8;
+const MIN_COLUMN_CHARACTER_COUNT = 6;
 
 const QuantileTable = ({ commodity, forecast }) => {
   const { t } = useTranslation('forecasts');
+  const characterCount = Math.max(
+    MIN_COLUMN_CHARACTER_COUNT,
+    ...forecast.bands.map(
+      ({ p90 }) => formatPrice(p90, commodity.priceDecimals).length,
+    ),
+  );
   return (
     <DataTable
-      minColumnWidth={MIN_COLUMN_WIDTH}
+      minColumnWidth={characterCount * CHARACTER_WIDTH}
       columns={['date', ...QUANTILES].map(column => ({
         title: t(`quantiles.columns.${column}`),
       }))}

@@ -9,6 +9,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import TextField from '../../../components/TextField';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { spacing } from '../../../theme';
+import { useIsNarrow } from '../useIsNarrow';
 import {
   MIN_COUNT_FOR_FILTERS,
   MIN_COUNT_FOR_ORDERING,
@@ -28,7 +29,7 @@ const ForecastListHeader = ({
   const isSearching = searchText !== null;
   useAndroidBack(useIsFocused() && isSearching, () => onSearchTextChange(null));
 
-  const subtitle = t('list.subtitle', {
+  const subtitle = t(useIsNarrow() ? 'list.shortSubtitle' : 'list.subtitle', {
     count: items.length,
     riseCount: items.filter(({ forecast }) => forecast.pathChangePct > 0)
       .length,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import ChangePill from '../../../components/ChangePill';
@@ -20,9 +20,8 @@ import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsForecastUnread } from '../../../hooks/useReadState';
 import { spacing } from '../../../theme';
 import { getAgeDays, isForecastStale } from '../forecastAge';
+import { useIsNarrow } from '../useIsNarrow';
 
-/** In a narrower window, measured at a `fontScale` of 1, the icon and sparkline shrink. */
-const REGULAR_WINDOW_WIDTH = 375;
 const REGULAR_SIZES = { icon: 42, sparkline: 56, gap: 10 };
 const COMPACT_SIZES = { icon: 34, sparkline: 36, gap: 7 };
 
@@ -30,12 +29,11 @@ const COMPACT_SIZES = { icon: 34, sparkline: 36, gap: 7 };
 const ForecastRow = ({ commodity, forecast, now }) => {
   const { t } = useTranslation('forecasts');
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
   const isUnread = useIsForecastUnread(forecast);
 
-  const sizes =
-    width / fontScale < REGULAR_WINDOW_WIDTH ? COMPACT_SIZES : REGULAR_SIZES;
+  const sizes = isNarrow ? COMPACT_SIZES : REGULAR_SIZES;
   const price = formatPrice(forecast.lastPrice, commodity.priceDecimals);
   const unit = formatPriceUnit(commodity);
   const time = formatRelativeTime(forecast.asOf, now);
@@ -65,13 +63,16 @@ const ForecastRow = ({ commodity, forecast, now }) => {
         isLargeText && styles.wrappingRow,
       ]}
     >
-      <CommodityIcon commodity={commodity} size={sizes.icon} />
+      <View>
+        <CommodityIcon commodity={commodity} size={sizes.icon} />
+        {isUnread && isNarrow && <UnreadDot style={styles.iconBadge} />}
+      </View>
       <View style={styles.identity}>
         <View style={styles.nameLine}>
           <AppText variant="bodyStrong" style={styles.name}>
             {commodity.name}
           </AppText>
-          {isUnread && <UnreadDot />}
+          {isUnread && !isNarrow && <UnreadDot />}
         </View>
         <AppText variant="caption" color="textSecondary">
           {`${unit} · ${time.replaceAll(' ', '\u00A0')}`}
@@ -101,6 +102,7 @@ export default memo(ForecastRow);
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 11 },
   wrappingRow: { flexWrap: 'wrap', rowGap: spacing.xs },
+  iconBadge: { position: 'absolute', top: -1, right: -1 },
   identity: { flex: 1, gap: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1 },

@@ -7,11 +7,11 @@ import Disclaimer from '../../../components/Disclaimer';
 import OfflineBanner from '../../../components/OfflineBanner';
 import SectionLabel from '../../../components/SectionLabel';
 import StateView from '../../../components/StateView';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFavourites } from '../../../hooks/usePreference';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
-import CardCell from '../CardCell';
-import { useCurrentTime } from '../useCurrentTime';
+import CardCell from '../../../components/CardCell';
 import CategoryChips from './CategoryChips';
 import ForecastRow from './ForecastRow';
 import {

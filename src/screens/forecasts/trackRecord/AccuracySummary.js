@@ -7,6 +7,7 @@ import { formatPercent, roundDecimal } from '../../../format';
 import { spacing } from '../../../theme';
 import Columns from '../Columns';
 import Metric from '../Metric';
+import { useIsNarrow } from '../useIsNarrow';
 import { MIN_OUTCOME_COUNT } from './horizonAccuracy';
 import OutcomeStrip from './OutcomeStrip';
 
@@ -14,6 +15,7 @@ const formatError = errorPct => formatPercent(errorPct, { signed: false });
 
 const AccuracyMetrics = ({ horizon, isDetailed }) => {
   const { t } = useTranslation('forecasts', { keyPrefix: 'trackRecord' });
+  const isNarrow = useIsNarrow();
   const formatCoverage = insideCount =>
     t('coverage', { insideCount, outcomeCount: horizon.outcomeCount });
   const outerCoverage = formatCoverage(horizon.p10P90CoverageCount);
@@ -41,7 +43,10 @@ const AccuracyMetrics = ({ horizon, isDetailed }) => {
         </>
       ) : (
         <Columns>
-          <Metric value={outerCoverage} caption={t('outerCoverage')} />
+          <Metric
+            value={outerCoverage}
+            caption={t(isNarrow ? 'shortOuterCoverage' : 'outerCoverage')}
+          />
           <Metric
             value={error}
             caption={t('naiveError', { error: naiveError })}

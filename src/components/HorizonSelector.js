@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import SegmentedControl from '../../components/SegmentedControl';
+import SegmentedControl from './SegmentedControl';
 
 /** Renders nothing if `horizons` leaves no choice. */
 const HorizonSelector = ({ horizons, ...controlProps }) => {

@@ -10,8 +10,8 @@ import {
 const ACTIVE_OFFSET_X = 6;
 const FAIL_OFFSET_Y = 8;
 
-/** Reports the x coordinate of horizontal drags and taps on the plot. */
-const CrosshairGestureArea = ({ testID, onDrag, onDragEnd, onTap }) => {
+/** Reports the x coordinate of horizontal drags and taps. */
+const HorizontalGestureArea = ({ testID, onDrag, onDragEnd, onTap }) => {
   const pan = usePanGesture({
     testID: `${testID}-pan`,
     activeOffsetX: [-ACTIVE_OFFSET_X, ACTIVE_OFFSET_X],
@@ -34,7 +34,7 @@ const CrosshairGestureArea = ({ testID, onDrag, onDragEnd, onTap }) => {
   );
 };
 
-export default CrosshairGestureArea;
+export default HorizontalGestureArea;
 
 const styles = StyleSheet.create({
   area: { flex: 1 },

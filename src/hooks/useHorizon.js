@@ -1,4 +1,4 @@
-import { usePreference } from '../../hooks/usePreference';
+import { usePreference } from './usePreference';
 
 const DEFAULT_HORIZON_WEEKS = 12;
 

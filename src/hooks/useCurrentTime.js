@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../services/ServicesContext';
 
 const UPDATE_INTERVAL_MS = 60_000;
 

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
-import Touchable from '../../../components/Touchable';
-import { sizes } from '../../../theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+import { sizes } from '../theme';
 
 /** A secondary action that aligns with the text around it. */
 const TextLink = ({ icon, label, onPress }) => (

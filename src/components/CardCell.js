@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import Divider from '../../components/Divider';
-import { radii, useThemedStyles } from '../../theme';
+import Divider from './Divider';
+import { radii, useThemedStyles } from '../theme';
 
 /** The cell at `index` of a virtualized list whose `count` cells together look like one card. */
 const CardCell = ({ index, count, children }) => {
