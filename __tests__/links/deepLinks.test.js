@@ -8,6 +8,7 @@ import {
   submitCredentials,
 } from '../../dev/testing/interactions';
 import { renderApp } from '../../dev/testing/renderApp';
+import { createApiErrorResponse } from '../../dev/testing/responses';
 import { launchWithLock, resolvePrompt, suspendApp } from '../lock/lockSteps';
 
 const WHEAT_URL = 'sheaf://forecasts/WHEAT';
@@ -31,6 +32,14 @@ describe('deep links', () => {
     expect(queryHeading('Wheat')).toBeOnTheScreen();
     await pressButton('Back');
     expect(queryHeading('Forecasts')).toBeOnTheScreen();
+  });
+
+  test('a briefing link opens in a tab that was never shown, above the list', async () => {
+    const app = await renderApp({ login });
+    await openUrl(app, `sheaf://briefings/${app.server.state.briefings[0].id}`);
+    expect(queryHeading('Overview')).toBeOnTheScreen();
+    await pressButton('Back');
+    expect(queryHeading('Briefings')).toBeOnTheScreen();
   });
 
   test('a link opens over another forecast, and a second time', async () => {
@@ -63,6 +72,17 @@ describe('deep links', () => {
     expect(screen.getByText('Not included in your access.')).toBeOnTheScreen();
   });
 
+  test('a briefing outside the user’s access says so', async () => {
+    const briefingId = '3f2b8c1e-5d4a-4b6f-9a7c-1e2d3c4b5a69';
+    const app = await renderApp({ login });
+    app.server.overrideRoute(
+      `GET /briefings/${briefingId}`,
+      createApiErrorResponse(403, 'not_entitled'),
+    );
+    await openUrl(app, `sheaf://briefings/${briefingId}`);
+    expect(screen.getByText('Not included in your access.')).toBeOnTheScreen();
+  });
+
   test('an invalid link shows an error and stays on the screen', async () => {
     await openUrl(await renderApp({ login }), 'sheaf://briefings/3f2b');
     expect(screen.getByText(/couldn’t open that link/)).toBeOnTheScreen();
@@ -74,13 +94,16 @@ describe('notification taps', () => {
   test.each([
     ['forecast', 'Wheat'],
     ['forecastBatch', 'Forecasts'],
+    ['briefing', 'Overview'],
   ])(
     'a %s tap opens the screen with heading %s',
     async (scriptName, heading) => {
       const app = await renderApp({ login });
       await openUrl(app, 'sheaf://forecasts/COCOA');
       await openTab('More');
-      await tapNotification(app, scriptName);
+      await tapNotification(app, scriptName, {
+        briefingId: app.server.state.briefings[0].id,
+      });
       expect(queryHeading(heading)).toBeOnTheScreen();
     },
   );

@@ -66,3 +66,9 @@ describe('switch', () => {
     expect(linking.getSettingsOpenCount()).toBe(1);
   });
 });
+
+test('permission is offered on the Briefings tab, not requested at launch', async () => {
+  const { push } = (await launchOnTab('Briefings')).services;
+  expect(screen.getByRole('button', { name: 'Notify me' })).toBeOnTheScreen();
+  expect(push.getPermissionRequestCount()).toBe(0);
+});

@@ -1,5 +1,5 @@
 import { TEST_LOGINS } from '../../dev/testLogins.js';
-import { signIn } from '../support/app.js';
+import { openTab, signIn } from '../support/app.js';
 import { expect, test } from '../support/fixtures.js';
 import { enableAppLock, resolvePrompt, setAppState } from '../support/lock.js';
 import { captureScreen } from '../support/screenshots.js';
@@ -27,7 +27,11 @@ test('app lock', async ({ page }) => {
   await captureScreen(page, 'lock-sign-out');
 });
 
-test('invalid link', async ({ page }) => {
+test('notification prompt and invalid link', async ({ page }) => {
+  await openTab(page, 'Briefings');
+  await expect(page.getByRole('button', { name: 'Notify me' })).toBeVisible();
+  await captureScreen(page, 'notification-prompt');
+
   await page.evaluate(() =>
     window.sheafServices.linking.emitUrl('sheaf://briefings/3f2b'),
   );
