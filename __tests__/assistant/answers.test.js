@@ -87,7 +87,7 @@ describe('a follow-up chip', () => {
     });
   });
 
-  test('leaves chips under the last answer only', () => {
+  test('is replaced by the chips of the new answer', () => {
     expect(screen.getAllByTestId('suggestion')).toHaveLength(3);
   });
 

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
-import { KeyboardAvoidingView } from 'react-native';
+import { DeviceEventEmitter, KeyboardAvoidingView } from 'react-native';
 
+import { flushAsyncWork } from '../../dev/testing/flushAsyncWork';
 import { pressButton } from '../../dev/testing/interactions';
 import { createApiErrorResponse } from '../../dev/testing/responses';
 import {
@@ -61,6 +62,15 @@ test('the input is inside a view that the keyboard pads', () => {
   expect(container.props.behavior).toBe('padding');
 });
 
+test('follow-up chips yield their row to the keyboard', async () => {
+  await askQuestion();
+  expect(getButton('Why?')).toBeOnTheScreen();
+
+  await flushAsyncWork(() => DeviceEventEmitter.emit('keyboardWillShow', {}));
+
+  expect(screen.queryByTestId('suggestion')).toBeNull();
+});
+
 describe('the length limit', () => {
   test('has a counter from 1,800 characters', async () => {
     await typeQuestion('a'.repeat(1799));
@@ -96,7 +106,7 @@ describe('the hourly limit', () => {
     await askQuestion();
 
     expect(
-      screen.getByText('Question limit reached. You can ask again at 12:16.'),
+      screen.getByText('Question limit reached. Ask again at 12:16.'),
     ).toBeOnTheScreen();
     expect(getButton('Send')).toBeDisabled();
   });
@@ -151,7 +161,7 @@ describe('offline', () => {
     expect(getButton('Send')).toBeDisabled();
     expect(getButton('Chart wheat path')).toBeDisabled();
     expect(
-      screen.getByText(/The assistant needs a connection/),
+      screen.getByText(/the assistant needs a connection/),
     ).toBeOnTheScreen();
   });
 

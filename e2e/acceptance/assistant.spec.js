@@ -49,7 +49,7 @@ const recordAnswerTexts = page =>
     new MutationObserver(() => {
       const element = document.querySelector('[data-testid="answer-text"]');
       if (element) {
-        texts.add(element.textContent);
+        texts.add(element.textContent.trimEnd());
       }
     }).observe(document.body, {
       subtree: true,
@@ -68,7 +68,7 @@ test('acceptance check 7: assistant draws a chart', async ({ page }) => {
   const texts = await recording.evaluate(set => [...set]);
   expect(texts.length).toBeGreaterThan(5);
   expect(texts.filter(text => !texts.at(-1).startsWith(text))).toEqual([]);
-  expect(texts.at(-1)).toMatch(/^Corn is forecast [^*]+ EUR\/t/);
+  expect(texts.at(-1)).toMatch(/^Corn is forecast [^*]+EUR\/t/);
   const chart = page.getByTestId('answer-line-chart');
   await expect(chart).toBeInViewport();
   await expect(chart.getByTestId(/^chart-line-/)).toHaveCount(2);
@@ -143,7 +143,7 @@ test('the question after the hourly limit is refused and kept', async ({
   await sendQuestion(page, QUESTION);
 
   await expect(
-    page.getByText(/limit reached\. You can ask again at \d+:\d\d/),
+    page.getByText(/limit reached\. Ask again at \d+:\d\d/),
   ).toBeVisible();
   await expect(getInput(page)).toHaveValue(QUESTION);
 });
@@ -252,10 +252,12 @@ test.describe('a long conversation on a small phone', () => {
     await expect(getLastTag(page)).toBeInViewport({ ratio: 1 });
   });
 
-  test('scrolls to the follow-up chips on request', async ({ page }) => {
+  test('scrolls to the end of the answer on request', async ({ page }) => {
     await getButton(page, 'Scroll to the end').click();
 
-    await expect(getButton(page, 'Why?')).toBeInViewport({ ratio: 1 });
+    await expect(
+      getLastAnswer(page).getByText(/not investment advice/),
+    ).toBeInViewport({ ratio: 1 });
   });
 
   test('does not follow an answer after the user scrolled up', async ({
@@ -280,6 +282,6 @@ test.describe('a long conversation on a small phone', () => {
     await getButton(page, 'Show earlier messages').click();
 
     await expect(page.getByText('Question 95')).toBeAttached();
-    await expect(getButton(page, 'Why?')).not.toBeInViewport();
+    await expect(page.getByText('Question 100')).not.toBeInViewport();
   });
 });

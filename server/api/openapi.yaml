@@ -1809,6 +1809,9 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         commodityCode: { $ref: '#/components/schemas/CommodityCode' }
         url: { type: string }
+        driver: { type: string }
+        shockPct: { type: number, format: double }
+        years: { type: integer }
     AssistantStartEvent:
       type: object
       required:

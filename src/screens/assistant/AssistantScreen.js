@@ -13,37 +13,18 @@ import {
 } from '../../store/slices/assistantSlice';
 import { spacing } from '../../theme';
 import Composer from './composer/Composer';
-import StoredThread from './thread/StoredThread';
 import Thread from './thread/Thread';
+import ThreadPlaceholder from './thread/ThreadPlaceholder';
+import { useThreadMessages } from './thread/useThreadMessages';
 import { useAnswerAnnouncement } from './useAnswerAnnouncement';
 import Welcome from './welcome/Welcome';
-
-const renderThread = ({
-  isFromHistory,
-  conversationId,
-  contextCommodityCode,
-  messages,
-}) => {
-  if (isFromHistory) {
-    return (
-      <StoredThread
-        key={conversationId}
-        conversationId={conversationId}
-        newMessages={messages}
-      />
-    );
-  }
-  return messages.length > 0 ? (
-    <Thread messages={messages} />
-  ) : (
-    <Welcome commodityCode={contextCommodityCode} />
-  );
-};
 
 const AssistantScreen = ({ navigation, route }) => {
   const { t } = useTranslation('assistant');
   const dispatch = useDispatch();
   const thread = useSelector(selectThread);
+  const { query, messages, lastStoredId } = useThreadMessages(thread);
+  const isEmpty = messages.length === 0;
   const requestedCode = route.params?.commodityCode;
   useAnswerAnnouncement(thread.messages.at(-1));
 
@@ -54,6 +35,12 @@ const AssistantScreen = ({ navigation, route }) => {
       navigation.setParams({ commodityCode: undefined });
     }
   }, [dispatch, navigation, requestedCode]);
+
+  const emptyState = thread.isFromHistory ? (
+    <ThreadPlaceholder query={query} />
+  ) : (
+    <Welcome commodityCode={thread.contextCommodityCode} />
+  );
 
   return (
     <Screen>
@@ -81,11 +68,11 @@ const AssistantScreen = ({ navigation, route }) => {
           style={styles.notice}
         />
       )}
-      {renderThread(thread)}
+      {/* The key reopens the thread at its end when its stored messages change. */}
+      {isEmpty ? emptyState : <Thread key={lastStoredId} messages={messages} />}
       <Composer
-        commodityCode={
-          thread.messages.length === 0 ? thread.contextCommodityCode : null
-        }
+        commodityCode={isEmpty ? thread.contextCommodityCode : null}
+        lastAnswer={messages.at(-1)}
       />
     </Screen>
   );

@@ -43,6 +43,7 @@ export default {
     },
   },
   chart: {
+    level: 'Level',
     titleWithUnit: '{{title}}, {{unit}}',
     summary:
       '{{title}}: a line chart of {{names}} from {{startDate}} to {{endDate}}.',
@@ -51,8 +52,8 @@ export default {
     label: 'Your question',
     send: 'Send',
     stop: 'Stop',
-    offline: 'You’re offline. The assistant needs a connection.',
-    limitReached: 'Question limit reached. You can ask again at {{time}}.',
+    offline: 'Offline – the assistant needs a connection.',
+    limitReached: 'Question limit reached. Ask again at {{time}}.',
     noQuestionsLeft: 'That was your last question for now',
     questionsLeft_one: '{{count}} question left this hour',
     questionsLeft_other: '{{count}} questions left this hour',
@@ -64,7 +65,6 @@ export default {
     subject: 'your conversations',
     current: '{{time}} · Open now',
     delete: 'Delete {{title}}',
-    nextPageFailed: 'We couldn’t load older conversations.',
     empty: {
       title: 'No conversations yet',
       message:

@@ -9,18 +9,24 @@ const PLOT_HEIGHT = 170;
 
 const AnswerLineChart = ({ chart, decimals }) => {
   const { t } = useTranslation('assistant');
-  const { lines, bands, startDate, endDate } = useMemo(
+  const { lines, bands, referenceValue, startDate, endDate } = useMemo(
     () => toTimeSeries(chart),
     [chart],
   );
   return (
     <TimeSeriesChart
       testID="answer-line-chart"
+      title={chart.title}
       lines={lines}
       bands={bands}
       unit={chart.unit}
       decimals={decimals}
       dividerDate={chart.dividerDate}
+      referenceLine={
+        referenceValue === undefined
+          ? undefined
+          : { value: referenceValue, label: t('chart.level') }
+      }
       height={PLOT_HEIGHT}
       summary={t('chart.summary', {
         title: chart.title,

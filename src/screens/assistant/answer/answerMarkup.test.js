@@ -33,3 +33,9 @@ test('keeps other markup and a final asterisk as text', () => {
 
   expect(getVisibleText(answer)).toBe(answer);
 });
+
+test('prevents a line break inside a price or a date', () => {
+  expect(getVisibleText('210 EUR/t by 9 July')).toBe(
+    '210\u00A0EUR/t by 9\u00A0July',
+  );
+});

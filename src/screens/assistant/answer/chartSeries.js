@@ -4,9 +4,13 @@ import { extent, sort } from 'victory-vendor/d3-array';
 const normalizePoints = points =>
   sort(new Map(points.map(point => [point.x, point])).values(), ({ x }) => x);
 
+const isConstantReference = ({ role, points }) =>
+  role === 'reference' && points.length === 2 && points[0].y === points[1].y;
+
 /**
  * Converts a line chart spec to the chart kit's series. Where a forecast starts
- * on the last point of the history, its own first points are anchors.
+ * on the last point of the history, its own first points are anchors, and a
+ * constant reference series becomes `referenceValue`.
  *
  * @param {import('../../../api/generated/types').ChartSpec} chart
  */
@@ -16,6 +20,7 @@ export const toTimeSeries = ({ series, bands = [], dividerDate }) => {
     ?.points.find(({ x }) => x === dividerDate);
   const isAtOrigin = (date, ...values) =>
     date === origin?.x && values.every(value => value === origin.y);
+  const reference = origin && series.find(isConstantReference);
   const [startDate, endDate] = extent(
     series.flatMap(({ points }) => points),
     ({ x }) => x,
@@ -24,16 +29,19 @@ export const toTimeSeries = ({ series, bands = [], dividerDate }) => {
   return {
     startDate,
     endDate,
-    lines: series.map(({ name, role, points }, index) => ({
-      id: `series-${index}`,
-      label: name,
-      role,
-      points: normalizePoints(points).map(({ x, y }) => ({
-        date: x,
-        value: y,
-        isAnchor: role === 'median' && isAtOrigin(x, y),
+    referenceValue: reference?.points[0].y,
+    lines: series
+      .filter(line => line !== reference)
+      .map(({ name, role, points }, index) => ({
+        id: `series-${index}`,
+        label: name,
+        role,
+        points: normalizePoints(points).map(({ x, y }) => ({
+          date: x,
+          value: y,
+          isAnchor: role === 'median' && isAtOrigin(x, y),
+        })),
       })),
-    })),
     bands: bands.map(({ name, points }, index) => ({
       id: `range-${index}`,
       label: name,

@@ -52,3 +52,14 @@ test('a forecast value that differs from the last price stays selectable', () =>
     false,
   ]);
 });
+
+test('a threshold on a fan becomes a reference value', () => {
+  const chart = createFan(200);
+  const points = [DIVIDER_DATE, '2027-07-09'].map(x => ({ x, y: 230 }));
+  chart.series.push({ name: '230 EUR/t', role: 'reference', points });
+
+  expect(toTimeSeries(chart)).toMatchObject({
+    referenceValue: 230,
+    lines: [{ label: 'History' }, { label: 'Median' }],
+  });
+});

@@ -1,5 +1,5 @@
-const createCommodityRoute = (name, { commodityCode }) =>
-  commodityCode && { name, params: { commodityCode } };
+const createCommodityRoute = (name, { commodityCode }, otherParams) =>
+  commodityCode && { name, params: { commodityCode, ...otherParams } };
 
 const ROUTE_FACTORIES = {
   forecast: source =>
@@ -7,8 +7,13 @@ const ROUTE_FACTORIES = {
       ? { name: 'ForecastDetail', params: { forecastId: source.id } }
       : createCommodityRoute('ForecastDetail', source),
   accuracy: source => createCommodityRoute('TrackRecord', source),
-  reaction: source => createCommodityRoute('ReactionLab', source),
-  seasonal: source => createCommodityRoute('SeasonalAnalysis', source),
+  reaction: source =>
+    createCommodityRoute('ReactionLab', source, {
+      driver: source.driver,
+      shockPct: source.shockPct,
+    }),
+  seasonal: source =>
+    createCommodityRoute('SeasonalAnalysis', source, { years: source.years }),
   briefing: ({ id }) =>
     id && { name: 'BriefingDetail', params: { briefingId: id } },
   news: ({ url, label }) =>

@@ -4,6 +4,9 @@ import { getSourceRoute } from './sourceRoutes';
 const SOURCE = {
   label: 'Headline',
   id: 'source-id',
+  driver: 'Stocks',
+  shockPct: -10,
+  years: 5,
   commodityCode: 'CORN',
   url: 'https://example.com/a',
 };
@@ -11,8 +14,12 @@ const SOURCE = {
 test.each([
   ['forecast', 'ForecastDetail', { forecastId: SOURCE.id }],
   ['accuracy', 'TrackRecord', { commodityCode: 'CORN' }],
-  ['reaction', 'ReactionLab', { commodityCode: 'CORN' }],
-  ['seasonal', 'SeasonalAnalysis', { commodityCode: 'CORN' }],
+  [
+    'reaction',
+    'ReactionLab',
+    { commodityCode: 'CORN', driver: 'Stocks', shockPct: -10 },
+  ],
+  ['seasonal', 'SeasonalAnalysis', { commodityCode: 'CORN', years: 5 }],
   ['briefing', 'BriefingDetail', { briefingId: SOURCE.id }],
   ['news', 'Article', { url: SOURCE.url, title: 'Headline' }],
 ])('a %s source opens %s', (kind, name, params) => {

@@ -23,13 +23,14 @@ import {
 import { useAskQuestion } from '../useAskQuestion';
 import { usePrompt } from '../usePrompt';
 import ComposerStatus from './ComposerStatus';
+import FollowUps from './FollowUps';
 import LengthCounter from './LengthCounter';
 import { countCharacters, MAX_QUESTION_LENGTH } from './questionLength';
 
 /** Leaves room for the header and the keyboard on the smallest phone. */
 const MAX_INPUT_TO_WINDOW_RATIO = 0.15;
 
-const Composer = ({ commodityCode }) => {
+const Composer = ({ commodityCode, lastAnswer }) => {
   const { t } = useTranslation('assistant');
   const { colors, isDark } = useTheme();
   const styles = useThemedStyles(createStyles);
@@ -51,6 +52,7 @@ const Composer = ({ commodityCode }) => {
 
   return (
     <View style={styles.composer}>
+      <FollowUps answer={lastAnswer} />
       <ComposerStatus />
       <LengthCounter length={length} />
       <View style={styles.row}>

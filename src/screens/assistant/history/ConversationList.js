@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { groups } from 'victory-vendor/d3-array';
 
-import Notice from '../../../components/Notice';
+import NextPageFooter from '../../../components/NextPageFooter';
 import OfflineBanner from '../../../components/OfflineBanner';
 import SectionLabel from '../../../components/SectionLabel';
-import SkeletonRows from '../../../components/SkeletonRows';
 import StateView from '../../../components/StateView';
 import { formatDayHeading } from '../../../format';
+import { useNextPage } from '../../../hooks/useNextPage';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { flattenPages } from '../../../store/pagination';
 import { spacing } from '../../../theme';
@@ -22,29 +22,12 @@ const groupByDay = conversations =>
 const ConversationList = ({ query, onOpen, onAsk }) => {
   const { t } = useTranslation('assistant');
   const refreshControl = useRefreshControl(query.refetch);
-  const {
-    currentData,
-    hasNextPage,
-    isFetching,
-    isFetchNextPageError,
-    fetchNextPage,
-  } = query;
-
-  const nextPageState = isFetchNextPageError ? (
-    <Notice
-      tone="error"
-      message={t('history.nextPageFailed')}
-      actionLabel={t('common:actions.retry')}
-      onAction={fetchNextPage}
-    />
-  ) : (
-    <SkeletonRows rowCount={2} />
-  );
+  const requestNextPage = useNextPage(query);
 
   return (
     <SectionList
       testID="conversation-list"
-      sections={groupByDay(flattenPages(currentData))}
+      sections={groupByDay(flattenPages(query.currentData))}
       renderSectionHeader={({ section }) => (
         <SectionLabel style={styles.day}>{section.key}</SectionLabel>
       )}
@@ -57,7 +40,7 @@ const ConversationList = ({ query, onOpen, onAsk }) => {
         <OfflineBanner query={query} style={styles.spaced} />
       }
       ListEmptyComponent={
-        isFetching ? null : (
+        query.isFetching || query.hasNextPage ? null : (
           <StateView
             icon="message-text-outline"
             title={t('history.empty.title')}
@@ -67,13 +50,9 @@ const ConversationList = ({ query, onOpen, onAsk }) => {
           />
         )
       }
-      ListFooterComponent={hasNextPage ? nextPageState : null}
+      ListFooterComponent={<NextPageFooter query={query} />}
       ListFooterComponentStyle={styles.spaced}
-      onEndReached={
-        hasNextPage && !isFetching && !isFetchNextPageError
-          ? () => fetchNextPage()
-          : undefined
-      }
+      onEndReached={requestNextPage}
       stickySectionHeadersEnabled={false}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}

@@ -8,7 +8,7 @@ import { radii, spacing, useThemedStyles } from '../../../theme';
 import AnswerCard from '../answer/AnswerCard';
 import MessageCell, { CellLayoutContext } from './MessageCell';
 import QuestionBubble from './QuestionBubble';
-import Suggestions from './Suggestions';
+import ReplyOptions from './ReplyOptions';
 import { useThreadScroll } from './useThreadScroll';
 
 /** A list can only open at its end if all of its cells are rendered at once. */
@@ -56,12 +56,7 @@ const Thread = ({ messages }) => {
               />
             ) : null
           }
-          ListFooterComponent={
-            lastMessage?.suggestions.length > 0 ? (
-              <Suggestions answer={lastMessage} />
-            ) : null
-          }
-          ListFooterComponentStyle={styles.footer}
+          ListFooterComponent={<ReplyOptions answer={lastMessage} />}
           initialNumToRender={PAGE_SIZE}
           maintainVisibleContentPosition={
             isPaged ? KEEP_VISIBLE_POSITION : undefined
@@ -93,7 +88,6 @@ const createStyles = ({ colors, cardShadow }) =>
   StyleSheet.create({
     thread: { flex: 1 },
     content: { paddingHorizontal: spacing.lg, paddingBottom: 10 },
-    footer: { paddingTop: spacing.sm },
     endButton: {
       position: 'absolute',
       right: spacing.lg,
