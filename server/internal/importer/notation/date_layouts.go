@@ -1,0 +1,65 @@
+package notation
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+	"time"
+)
+
+const (
+	dayExpression       = `(\d{1,2})(?:st|nd|rd|th)?`
+	monthNameExpression = `(\pL{3,9})`
+	yearExpression      = `'?(\d{4}|\d{2})`
+	separatorExpression = `[-/., ]`
+)
+
+// fixedLayouts match lower-case text. fields names the capture groups for buildDate.
+var fixedLayouts = []struct {
+	fields  string
+	pattern *regexp.Regexp
+}{
+	{"ymd", regexp.MustCompile(`^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$`)},
+	{"ymd", regexp.MustCompile(`^(\d{4})(\d{2})(\d{2})$`)},
+	{"ym", regexp.MustCompile(`^(\d{4})(?:[-/]|[- ]?m)(\d{1,2})$`)},
+	{"my", regexp.MustCompile(`^(\d{1,2})[-/.](\d{4})$`)},
+	{"yw", regexp.MustCompile(`^(\d{4})[-/ ]?k?w ?(\d{1,2})$`)},
+	{"wy", regexp.MustCompile(`^(?:k?w|week|woche) ?(\d{1,2})[-/., ]+(\d{4})$`)},
+	{"dmy", compileLayout(dayExpression, monthNameExpression, yearExpression)},
+	{"mdy", compileLayout(monthNameExpression, dayExpression+separatorExpression, yearExpression)},
+	{"ymd", compileLayout(`(\d{4})`, monthNameExpression, dayExpression)},
+	{"my", compileLayout(monthNameExpression, yearExpression)},
+	{"ym", compileLayout(`(\d{4})`, monthNameExpression)},
+}
+
+func compileLayout(parts ...string) *regexp.Regexp {
+	return regexp.MustCompile("^" + strings.Join(parts, separatorExpression+"*") + "$")
+}
+
+const weekdayExpression = `(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|(?:mon|diens|donners|frei|sams|sonn)tag|mittwoch|` +
+	`mon|tues?|wed|thu(?:rs?)?|fri|sat|sun|mo|di|mi|do|fr|sa|so)\.?`
+
+var weekdayPattern = regexp.MustCompile(`^` + weekdayExpression + `[, ]+|[, ]+\(?` + weekdayExpression + `\)?$`)
+
+// monthNames holds the English and German names of each month.
+var monthNames = [12][]string{
+	{"jan", "january", "januar", "jän", "jänner"},
+	{"feb", "february", "februar", "febr"},
+	{"mar", "march", "mär", "märz", "mrz", "maerz"},
+	{"apr", "april"},
+	{"may", "mai"},
+	{"jun", "june", "juni"},
+	{"jul", "july", "juli"},
+	{"aug", "august"},
+	{"sep", "sept", "september"},
+	{"oct", "october", "okt", "oktober"},
+	{"nov", "november"},
+	{"dec", "december", "dez", "dezember"},
+}
+
+// ParseMonthName parses an English or German month name or its abbreviation.
+func ParseMonthName(text string) (time.Month, bool) {
+	name := strings.TrimSuffix(strings.ToLower(text), ".")
+	index := slices.IndexFunc(monthNames[:], func(names []string) bool { return slices.Contains(names, name) })
+	return time.Month(index + 1), index >= 0
+}
