@@ -1,29 +1,31 @@
-import { useImperativeHandle, useState } from 'react';
+import { useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../src/services/ServicesContext';
 
 const IFRAME_STYLE = { flex: 1, border: 0 };
 
 /**
- * Shows `source.uri` in an iframe. Jest tests fire react-native-webview's
+ * Shows `source.uri` in an iframe, and fails to load in airplane mode. `goBack`
+ * reports a return to `source.uri`. Jest tests fire react-native-webview's
  * events on the test ID "web-view".
  */
 const FakeWebView = ({
   ref,
   source,
   style,
+  onError,
   onLoad,
   onLoadEnd,
   onLoadProgress,
   onNavigationStateChange,
 }) => {
-  const [loadCount, setLoadCount] = useState(0);
-
-  useImperativeHandle(ref, () => {
-    const reload = () => setLoadCount(count => count + 1);
-    return { reload, goBack: reload };
-  });
+  const { network } = useServices();
 
   const handleLoad = () => {
+    if (network.getReachability() === false) {
+      onError?.({ nativeEvent: { url: source.uri } });
+      return;
+    }
     const nativeEvent = {
       url: source.uri,
       title: '',
@@ -38,10 +40,11 @@ const FakeWebView = ({
     onNavigationStateChange?.(nativeEvent);
   };
 
+  useImperativeHandle(ref, () => ({ goBack: handleLoad }));
+
   return (
     <View testID="web-view" style={[styles.container, style]}>
       <iframe
-        key={loadCount}
         title={source.uri}
         src={source.uri}
         sandbox=""

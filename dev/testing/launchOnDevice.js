@@ -3,11 +3,25 @@ import { createTestDevice } from './createTestDevice';
 import { closeAllConnections } from './FakeXMLHttpRequest';
 import { flushAsyncWork } from './flushAsyncWork';
 
+const UPTIME_AT_LAUNCH_MS = 1000;
+
 /** With real timers, a list or a chart would update at an arbitrary point of a test. */
 const ensureFakeTimers = () => {
   if (!Object.hasOwn(setTimeout, 'clock')) {
     jest.useFakeTimers();
   }
+};
+
+/**
+ * The fake `performance.now()` starts at 0, where @native-html/render takes its
+ * first render for a repeated one and warns. `Date.now()` keeps its value.
+ */
+const advanceUptime = () => {
+  const now = Date.now();
+  jest.advanceTimersByTime(
+    Math.max(UPTIME_AT_LAUNCH_MS - performance.now(), 0),
+  );
+  jest.setSystemTime(now);
 };
 
 /**
@@ -22,6 +36,7 @@ export const launchOnDevice = async (
   { beforeLaunch, ...options } = {},
 ) => {
   ensureFakeTimers();
+  advanceUptime();
   const { server, createServices } = await createTestDevice(options);
 
   const launch = async launchOptions => {

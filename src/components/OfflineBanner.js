@@ -24,7 +24,8 @@ const OfflineBanner = ({ query, style }) => {
       />
     );
   }
-  if (error && !isFetching) {
+  // The end of a list reports a failed next page itself.
+  if (error && !isFetching && !query.isFetchNextPageError) {
     return (
       <Notice
         tone="warning"

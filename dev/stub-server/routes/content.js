@@ -11,12 +11,13 @@ import {
 
 const PAGE_SIZE = 20;
 
+/** `cursor` is the id of the previous page's last item. */
 const createPageResponse = (items, cursor) => {
-  const startIndex = Number(cursor ?? 0);
+  const startIndex = items.findIndex(({ id }) => id === cursor) + 1;
   const endIndex = startIndex + PAGE_SIZE;
   return createJsonResponse({
     items: items.slice(startIndex, endIndex),
-    nextCursor: endIndex < items.length ? String(endIndex) : undefined,
+    nextCursor: endIndex < items.length ? items[endIndex - 1].id : undefined,
   });
 };
 

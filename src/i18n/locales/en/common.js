@@ -23,6 +23,10 @@ export default {
     more: 'More',
     withUnreadCount: '{{label}}, {{count}} unread',
   },
+  nextPage: {
+    offline: 'Reconnect to load older items.',
+    failed: 'We couldn’t load older items.',
+  },
   signOutDialog: {
     title: 'Sign out?',
     message:
