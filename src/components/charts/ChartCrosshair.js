@@ -34,6 +34,7 @@ const ChartCrosshair = ({
   defaultDate,
   decimals,
   summary,
+  title,
   renderReadout,
   testID,
   children,
@@ -66,6 +67,7 @@ const ChartCrosshair = ({
       ) : (
         <ChartReadout
           store={store}
+          title={title}
           layout={readoutLayout}
           decimals={decimals}
         />

@@ -23,7 +23,8 @@ const moveBandsForward = ([first, ...others]) => [
  */
 const ChartReadout = ({
   store,
-  layout: { variant, cellWidths, isDateInline },
+  title,
+  layout: { variant, cellWidths, dateWidth, isDateInline },
   decimals,
 }) => {
   const getEntry = ({ entries }, index) =>
@@ -33,15 +34,29 @@ const ChartReadout = ({
 
   return (
     <View testID="chart-readout" style={styles.readout}>
-      <AppText
-        variant="label"
-        style={isDateInline ? { width: cellWidths[0] } : styles.date}
+      <View
+        style={[
+          styles.heading,
+          isDateInline && !title && { width: cellWidths[0] },
+        ]}
       >
-        <CrosshairSubscriber
-          store={store}
-          render={({ date }) => formatDate(date, 'medium')}
-        />
-      </AppText>
+        {title ? (
+          <AppText variant="label" color="textSecondary" style={styles.title}>
+            {title}
+          </AppText>
+        ) : null}
+        <AppText
+          variant="label"
+          numberOfLines={1}
+          align={title ? 'right' : 'left'}
+          style={{ minWidth: dateWidth }}
+        >
+          <CrosshairSubscriber
+            store={store}
+            render={({ date }) => formatDate(date, 'medium')}
+          />
+        </AppText>
+      </View>
       {cellWidths.map((width, index) => (
         <View
           key={index}
@@ -82,6 +97,7 @@ export default ChartReadout;
 
 const styles = StyleSheet.create({
   readout: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
-  date: { width: '100%' },
+  heading: { width: '100%', flexDirection: 'row', gap: spacing.sm },
+  title: { flex: 1 },
   lastCell: { flexGrow: 1 },
 });

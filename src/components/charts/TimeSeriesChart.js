@@ -8,7 +8,6 @@ import { MAX_AXIS_FONT_SCALE } from './AxisText';
 import ChartCrosshair from './ChartCrosshair';
 import ChartLegend from './ChartLegend';
 import ChartPlot from './ChartPlot';
-import ChartReadout from './ChartReadout';
 import { computeChartLayout } from './model/chartLayout';
 import { computeReadoutLayout } from './model/readoutLayout';
 import { hasValue } from './model/segments';
@@ -51,6 +50,7 @@ const hasValues = series =>
  * @param {Line[]} props.lines The first is drawn on top.
  * @param {Band[]} [props.bands] Widest first.
  * @param {string} props.summary One sentence for screen readers.
+ * @param {string} [props.title] Shown beside the date of the default readout.
  * @param {string} [props.dividerDate] A vertical line between past and future.
  * @param {{value: number, label: string}} [props.referenceLine]
  * @param {string} [props.defaultDate] The readout's date without a selection; otherwise the last.
@@ -63,6 +63,7 @@ const TimeSeriesChart = ({
   lines,
   bands = NO_BANDS,
   summary,
+  title,
   unit,
   decimals = 2,
   height = 220,
@@ -136,7 +137,7 @@ const TimeSeriesChart = ({
 
   // A screen that is hidden in its stack can report a width of 0.
   const handleLayout = ({ nativeEvent }) =>
-    setWidth(Math.round(nativeEvent.layout.width) || width);
+    setWidth(Math.floor(nativeEvent.layout.width) || width);
 
   return (
     <View onLayout={handleLayout} style={styles.chart}>
@@ -146,6 +147,7 @@ const TimeSeriesChart = ({
         defaultDate={defaultDate}
         decimals={decimals}
         summary={summary}
+        title={title}
         readoutLayout={model.readoutLayout}
         renderReadout={renderReadout}
         testID={testID}

@@ -93,6 +93,11 @@ describe('crosshair', () => {
     expect(screen.queryByTestId('chart-crosshair')).toBeNull();
   });
 
+  it('shows the title before the date', async () => {
+    await renderChart({ title: 'Prices' });
+    expect(getReadout()).toHaveTextContent(/^Prices29 Mar 2026/);
+  });
+
   it('snaps to the nearest point during a drag', async () => {
     await renderChart();
     startDrag(20);

@@ -5,6 +5,8 @@ import { formatPrice } from '../../../format';
 /** A cell also holds a label of about this many characters. */
 const MIN_CHARACTER_COUNT = 12;
 const CELL_GAP = 3;
+/** Holds the widest date, so that a title beside it never rewraps. */
+const DATE_WIDTH = 86;
 
 /** In order of preference. `columnShares` sums to at most 1. */
 const READOUT_FORMATS = [
@@ -22,7 +24,7 @@ const READOUT_FORMATS = [
  * Chooses a readout grid that holds every snap point, so that the chart below
  * does not move while the crosshair does.
  *
- * @returns {{variant: string, cellWidths: number[], isDateInline: boolean}}
+ * @returns {{variant: string, cellWidths: number[], dateWidth: number, isDateInline: boolean}}
  */
 export const computeReadoutLayout = ({
   snapPoints,
@@ -46,17 +48,23 @@ export const computeReadoutLayout = ({
         format.columnShares.at(-1) * width,
     ) ?? READOUT_FORMATS.at(-1);
 
-  const cellWidths = Array.from(
-    { length: max(snapPoints, snapPoint => snapPoint.entries.length) },
-    (_, index) => {
-      // Only the ranges of bands need more room than the first column.
-      const share = hasBands
-        ? columnShares[index % columnShares.length]
-        : 1 / columnShares.length;
-      return Math.floor(share * width);
-    },
+  const cellCount = max(snapPoints, snapPoint => snapPoint.entries.length);
+  const columnCount = Math.min(cellCount, columnShares.length);
+  // Only a full row with ranges in it needs unequal columns.
+  const hasEqualColumns = !hasBands || columnCount < columnShares.length;
+  const cellWidths = Array.from({ length: cellCount }, (_, index) =>
+    Math.floor(
+      hasEqualColumns
+        ? width / columnCount
+        : width * columnShares[index % columnCount],
+    ),
   );
   // The date fills the cell that two columns would leave empty.
-  const isDateInline = columnShares.length === 2 && cellWidths.length % 2 === 1;
-  return { variant, cellWidths, isDateInline };
+  const isDateInline = columnCount === 2 && cellCount % 2 === 1;
+  return {
+    variant,
+    cellWidths,
+    isDateInline,
+    dateWidth: DATE_WIDTH * fontScale,
+  };
 };

@@ -26,3 +26,11 @@ it.each([
   });
   expect(layout.cellWidths).toEqual(expectedWidths);
 });
+
+it('gives a single cell the whole width', () => {
+  const snapPoints = createSnapPoints(228.5).slice(0, 1);
+  expect(
+    computeReadoutLayout({ snapPoints, decimals: 2, width: 324, fontScale: 1 })
+      .cellWidths,
+  ).toEqual([324]);
+});

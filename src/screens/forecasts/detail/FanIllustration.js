@@ -2,12 +2,26 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../../theme';
 
+const DIMMED_OPACITY = 0.14;
+
+const createParts = ({ primary, text }) => ({
+  outerBand: {
+    d: 'M15 19Q22 5 39 2V34Q22 31 15 19Z',
+    fill: primary,
+    opacity: 0.4,
+  },
+  innerBand: {
+    d: 'M15 19Q24 11 39 10V25Q24 25 15 19Z',
+    fill: primary,
+    opacity: 0.7,
+  },
+  median: { d: 'M15 19L38 17', stroke: primary },
+  history: { d: 'M1 22L5 14L10 24L15 19', stroke: text },
+});
+
 /** A miniature fan chart in which one part stands out. */
 const FanIllustration = ({ emphasizedPart }) => {
   const { colors } = useTheme();
-  const getOpacity = (part, emphasizedOpacity, dimmedOpacity) =>
-    part === emphasizedPart ? emphasizedOpacity : dimmedOpacity;
-
   return (
     <Svg
       width={40}
@@ -17,26 +31,15 @@ const FanIllustration = ({ emphasizedPart }) => {
       strokeLinecap="round"
       strokeLinejoin="round"
     >
-      <Path
-        d="M15 19Q22 5 39 2V34Q22 31 15 19Z"
-        fill={colors.primary}
-        opacity={getOpacity('outerBand', 0.35, 0.1)}
-      />
-      <Path
-        d="M15 19Q24 11 39 10V25Q24 25 15 19Z"
-        fill={colors.primary}
-        opacity={getOpacity('innerBand', 0.7, 0.1)}
-      />
-      <Path
-        d="M15 19L38 17"
-        stroke={colors.primary}
-        opacity={getOpacity('median', 1, 0.2)}
-      />
-      <Path
-        d="M1 22L5 14L10 24L15 19"
-        stroke={colors.text}
-        opacity={getOpacity('history', 1, 0.2)}
-      />
+      {Object.entries(createParts(colors)).map(
+        ([name, { opacity = 1, ...pathProps }]) => (
+          <Path
+            key={name}
+            opacity={name === emphasizedPart ? opacity : DIMMED_OPACITY}
+            {...pathProps}
+          />
+        ),
+      )}
     </Svg>
   );
 };
