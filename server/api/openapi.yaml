@@ -1317,6 +1317,13 @@ components:
         baseline: { type: number, format: double }
         shifted: { type: number, format: double }
         difference: { type: number, format: double }
+    PathEffect:
+      description: The shifted price against the baseline, rounded as in `ReactionHorizon`.
+      type: object
+      required: [date, differencePct]
+      properties:
+        date: { $ref: '#/components/schemas/Date' }
+        differencePct: { type: number, format: double }
     DriverEffect:
       description: The price effect at one horizon if the driver rises or falls by the absolute `shockPct`.
       type: object
@@ -1342,6 +1349,7 @@ components:
         - halfLifeWeeks
         - fullEffectPct
         - horizons
+        - pathEffects
         - driverEffects
         - volumeUnit
       properties:
@@ -1363,6 +1371,10 @@ components:
         horizons:
           type: array
           items: { $ref: '#/components/schemas/ReactionHorizon' }
+        pathEffects:
+          description: One entry per point of `baseline`.
+          type: array
+          items: { $ref: '#/components/schemas/PathEffect' }
         driverEffects:
           type: array
           items: { $ref: '#/components/schemas/DriverEffect' }

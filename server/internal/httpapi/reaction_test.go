@@ -110,3 +110,16 @@ func TestReaction_RequiresToolAndCommodityEntitlement(t *testing.T) {
 		f.postReaction("Stocks", 10).RequireError(http.StatusForbidden, oapi.ErrorCodeNotEntitled)
 	}
 }
+
+func TestReaction_PathEffectsAgreeWithHorizons(t *testing.T) {
+	f := newMarketFixture(t)
+	f.publishForecast(newWheatForecast(-7, 200))
+
+	result := apitest.Decode[oapi.ReactionResult](f.postReaction("Energy costs", 20))
+
+	assert.Len(t, result.PathEffects, len(result.Baseline))
+	assert.NotEmpty(t, result.Horizons)
+	for _, horizon := range result.Horizons {
+		assert.Contains(t, result.PathEffects, oapi.PathEffect{Date: horizon.Date, DifferencePct: horizon.DifferencePct})
+	}
+}

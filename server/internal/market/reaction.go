@@ -7,6 +7,7 @@ import (
 	"sheaf/server/internal/account"
 	"sheaf/server/internal/analysis"
 	"sheaf/server/internal/apperror"
+	"sheaf/server/internal/calendar"
 	"sheaf/server/internal/oapi"
 )
 
@@ -74,6 +75,9 @@ func (m reactionModel) computeResult(request oapi.ReactionRequest) (oapi.Reactio
 		Horizons: mapSlice(forecast.HorizonPoints, func(point oapi.HorizonPoint) oapi.ReactionHorizon {
 			return m.computeHorizon(shock, point, request.Volume)
 		}),
+		PathEffects: mapSlice(forecast.Path, func(point oapi.PathPoint) oapi.PathEffect {
+			return oapi.PathEffect{Date: point.Date, DifferencePct: m.computeEffect(shock, point.Date, point.P50).DifferencePct}
+		}),
 		DriverEffects: m.computeDriverEffects(math.Abs(shock.Percent)),
 		Volume:        request.Volume,
 		VolumeUnit:    analysis.GetVolumeUnit(m.commodity.Unit),
@@ -81,7 +85,7 @@ func (m reactionModel) computeResult(request oapi.ReactionRequest) (oapi.Reactio
 }
 
 func (m reactionModel) computeHorizon(shock analysis.Shock, point oapi.HorizonPoint, volume *float64) oapi.ReactionHorizon {
-	effect := m.computeEffect(shock, point)
+	effect := m.computeEffect(shock, point.Date, point.P50)
 	horizon := oapi.ReactionHorizon{
 		HorizonWeeks:  point.HorizonWeeks,
 		Date:          point.Date,
@@ -111,16 +115,16 @@ func (m reactionModel) computeDriverEffects(magnitudePct float64) []oapi.DriverE
 			effects = append(effects, oapi.DriverEffect{
 				Driver:        driver.Name,
 				HorizonWeeks:  point.HorizonWeeks,
-				RiseEffectPct: m.computeEffect(rise, point).DifferencePct,
-				FallEffectPct: m.computeEffect(fall, point).DifferencePct,
+				RiseEffectPct: m.computeEffect(rise, point.Date, point.P50).DifferencePct,
+				FallEffectPct: m.computeEffect(fall, point.Date, point.P50).DifferencePct,
 			})
 		}
 	}
 	return effects
 }
 
-func (m reactionModel) computeEffect(shock analysis.Shock, point oapi.HorizonPoint) analysis.Effect {
-	return shock.ComputeEffect(point.P50, point.Date.DaysSince(m.forecast.AsOfDate), m.commodity.PriceDecimals)
+func (m reactionModel) computeEffect(shock analysis.Shock, date calendar.Date, baseline float64) analysis.Effect {
+	return shock.ComputeEffect(baseline, date.DaysSince(m.forecast.AsOfDate), m.commodity.PriceDecimals)
 }
 
 func newShock(driver oapi.Driver, percent float64) (analysis.Shock, bool) {
