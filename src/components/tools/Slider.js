@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../services/ServicesContext';
 import { radii, sizes, useThemedStyles } from '../../theme';
-import CrosshairGestureArea from '../charts/CrosshairGestureArea';
+import HorizontalGestureArea from '../HorizontalGestureArea';
 
 const THUMB_SIZE = 28;
 const TRACK_HEIGHT = 8;
@@ -94,7 +94,7 @@ const Slider = ({
         <View style={[styles.thumb, { left: toPercentage(getRatio(value)) }]} />
       </View>
       {!disabled && (
-        <CrosshairGestureArea
+        <HorizontalGestureArea
           testID={testID}
           onDrag={x => reportValue(getValueAt(x), onDrag)}
           onDragEnd={handleDragEnd}

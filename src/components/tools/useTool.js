@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { useCommodities } from '../../hooks/useCommodities';
@@ -8,24 +8,32 @@ import { usePreference } from '../../hooks/usePreference';
 import { useHasEntitlement } from '../../hooks/useSession';
 import { toolInputsChanged } from '../../store/slices/preferencesSlice';
 
+const omitUndefined = (params = {}) =>
+  Object.fromEntries(
+    Object.entries(params).filter(([, value]) => value !== undefined),
+  );
+
 /**
- * Returns a tool's access state and its stored `inputs`. `commodity` is that of
- * the route, and undefined if that one is not entitled. Without a route
- * parameter it is the stored commodity or, failing that, the first.
+ * Returns a tool's access state and its `inputs`: the stored ones, overwritten
+ * by the route's parameters. `commodity` is undefined if the route names one
+ * that is not entitled; a stored one that is not gives way to the first.
  */
 export const useTool = ({ entitlement, preferenceName }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const routeCode = useRoute().params?.commodityCode;
+  const { params } = useRoute();
+  const routeInputs = useMemo(() => omitUndefined(params), [params]);
+  const routeCode = routeInputs.commodityCode;
   const commodities = useCommodities();
   const isEntitled = useHasEntitlement(entitlement);
   const isOffline = useIsOffline();
-  const [inputs] = usePreference(preferenceName);
+  const [storedInputs] = usePreference(preferenceName);
+  const inputs = { ...storedInputs, ...routeInputs };
 
   const findCommodity = code => commodities.find(item => item.code === code);
   const commodity = routeCode
     ? findCommodity(routeCode)
-    : (findCommodity(inputs?.commodityCode) ?? commodities[0]);
+    : (findCommodity(inputs.commodityCode) ?? commodities[0]);
   const hasAccess = isEntitled && Boolean(commodity);
 
   const updateInputs = useCallback(
@@ -34,17 +42,22 @@ export const useTool = ({ entitlement, preferenceName }) => {
   );
 
   useEffect(() => {
-    if (routeCode && hasAccess) {
-      updateInputs({ commodityCode: routeCode });
+    if (!routeCode || !hasAccess) {
+      return;
     }
-  }, [hasAccess, routeCode, updateInputs]);
+    updateInputs(routeInputs);
+    // Left in the route, the other parameters would overwrite later changes.
+    if (Object.keys(routeInputs).length > 1) {
+      navigation.replaceParams({ commodityCode: routeCode });
+    }
+  }, [hasAccess, navigation, routeCode, routeInputs, updateInputs]);
 
   return {
     commodity,
     isEntitled,
     isOffline,
     canRequest: hasAccess && !isOffline,
-    inputs: inputs ?? {},
+    inputs,
     updateInputs,
     selectCommodity: commodityCode => navigation.setParams({ commodityCode }),
   };

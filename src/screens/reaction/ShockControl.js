@@ -6,7 +6,7 @@ import FieldError from '../../components/FieldError';
 import IconButton from '../../components/IconButton';
 import TextField from '../../components/TextField';
 import Slider from '../../components/tools/Slider';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowLayout } from '../../components/tools/useIsNarrowLayout';
 import { fonts, radii, spacing } from '../../theme';
 import { formatShockPercent } from './shock';
 
@@ -17,14 +17,14 @@ const SIGN_BUTTON_INSET = 2;
 /** `input` is the result of `useShockInput`. */
 const ShockControl = ({ input, disabled }) => {
   const { t } = useTranslation('reaction');
-  const isRow = !useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const { min, max, value } = input.sliderProps;
   const scaleLabels = [formatShockPercent(min), '0', formatShockPercent(max)];
 
   return (
     <>
-      <View style={[styles.control, isRow && styles.row]}>
-        <View style={isRow && styles.slider}>
+      <View style={styles.control}>
+        <View style={isNarrow ? styles.fullWidth : styles.fill}>
           <Slider
             testID="shock-slider"
             label={t('shock.label')}
@@ -42,6 +42,16 @@ const ShockControl = ({ input, disabled }) => {
             ))}
           </View>
         </View>
+        {isNarrow && (
+          <AppText
+            aria-hidden
+            variant="label"
+            color="textSecondary"
+            style={styles.label}
+          >
+            {t('shock.label')}
+          </AppText>
+        )}
         <TextField
           aria-label={t('shock.field')}
           maxLength={MAX_INPUT_LENGTH}
@@ -62,7 +72,7 @@ const ShockControl = ({ input, disabled }) => {
               />
             </>
           }
-          style={isRow && styles.field}
+          style={isNarrow ? styles.fill : styles.field}
           inputStyle={styles.input}
           {...input.inputProps}
         />
@@ -75,16 +85,23 @@ const ShockControl = ({ input, disabled }) => {
 export default ShockControl;
 
 const styles = StyleSheet.create({
-  control: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  slider: { flex: 1 },
+  control: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+  },
+  fill: { flex: 1 },
+  fullWidth: { width: '100%' },
+  label: { minWidth: '35%' },
   scale: {
     flexDirection: 'row',
     justifyContent: 'space-between',
     marginTop: -6,
     pointerEvents: 'none',
   },
-  field: { width: 122 },
+  field: { width: 126 },
   input: {
     paddingLeft: 0,
     paddingRight: 2,

@@ -9,6 +9,7 @@ import { getMonthName } from './monthName';
 /** The colour shows whether the price rose in more or fewer than half of the years. */
 const MonthCell = ({
   statistics: { month, riseCount, yearCount },
+  nameLength,
   description,
   showsYearCount,
   isSelected,
@@ -43,7 +44,7 @@ const MonthCell = ({
         color={isSelected ? 'text' : 'textSecondary'}
         align="center"
       >
-        {name[0]}
+        {name.slice(0, nameLength)}
       </AppText>
     </Touchable>
   );

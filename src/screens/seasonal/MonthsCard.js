@@ -18,7 +18,8 @@ const MonthsCard = ({ months }) => {
   const { t } = useTranslation('seasonal', { keyPrefix: 'months' });
   const [selectedIndex, setSelectedIndex] = useState(new Date().getMonth());
   const selectedMonth = months[selectedIndex];
-  const rows = useIsNarrowLayout()
+  const isNarrow = useIsNarrowLayout();
+  const rows = isNarrow
     ? [
         months.slice(0, HALF_YEAR_MONTH_COUNT),
         months.slice(HALF_YEAR_MONTH_COUNT),
@@ -46,6 +47,7 @@ const MonthsCard = ({ months }) => {
             <MonthCell
               key={item.month}
               statistics={item}
+              nameLength={isNarrow ? 3 : 1}
               description={describeRises(item)}
               showsYearCount={!hasUniformYearCount}
               isSelected={item === selectedMonth}
@@ -78,7 +80,7 @@ const MonthsCard = ({ months }) => {
 export default memo(MonthsCard);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -6, marginBottom: spacing.sm },
+  row: { flexDirection: 'row', marginHorizontal: -2, marginBottom: spacing.sm },
   detail: { paddingBottom: 0 },
   meanChange: { maxWidth: '50%', alignItems: 'flex-end', gap: 2 },
 });

@@ -16,10 +16,10 @@ export default {
     action: 'Try {{count}} years',
   },
   headline: {
-    clear: 'Usually lowest in {{lowMonth}}, highest in {{highMonth}}',
+    clear: 'Usually lowest in {{lowMonth}},\nhighest in {{highMonth}}',
     unclear: 'No clear seasonal pattern',
     evidence:
-      'With the trend removed, the high is {{amplitude}} above the low. The high week was above the low week in {{consistentYearCount}} of {{comparedYearCount}} years.',
+      'Trend removed: {{amplitude}} from low to high. The high week was above the low week in {{consistentYearCount}} of {{comparedYearCount}} years.',
   },
   chart: {
     average: '{{count}}-year average',
