@@ -2,6 +2,7 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"slices"
 	"strings"
@@ -9,6 +10,7 @@ import (
 	"github.com/spf13/cobra"
 
 	"sheaf/server/internal/importer"
+	"sheaf/server/internal/importer/inputfile"
 	"sheaf/server/internal/oapi"
 	"sheaf/server/internal/providerclient"
 )
@@ -71,6 +73,9 @@ func (a *application) createUser(ctx context.Context, input oapi.UserInput, read
 		password, err := a.readLine()
 		if err != nil {
 			return err
+		}
+		if inputfile.IsUndecodable(password) {
+			return errors.New("the password on standard input is not UTF-8")
 		}
 		input.Password = &password
 	}

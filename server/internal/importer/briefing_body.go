@@ -24,6 +24,7 @@ type heading struct {
 	level                  int
 	text                   string
 	startOffset, endOffset int
+	location               problem.Location
 }
 
 // readBody splits body at its level-2 headings. Each of them must name a commodity
@@ -38,11 +39,9 @@ func (r *briefingReader) readBody(body string, firstLineNumber int) {
 	}
 	var sections []*oapi.BriefingSectionInput
 	var section *oapi.BriefingSectionInput
-	lineNumber, lineOffset := firstLineNumber, 0
 
-	for _, current := range listHeadings(body) {
-		lineNumber, lineOffset = lineNumber+strings.Count(body[lineOffset:current.startOffset], "\n"), current.startOffset
-		location := problem.Location{File: r.path, Line: lineNumber, Value: current.text}
+	for _, current := range r.locateHeadings(body, firstLineNumber) {
+		location := current.location
 		switch code := r.findCommodityCode(current.text); {
 		case current.level == sectionHeadingLevel && code == "":
 			r.problems.Add(location, `a "##" heading must name a commodity; use "###" for other headings. The commodities are: %s`,
@@ -71,9 +70,28 @@ func (r *briefingReader) readBody(body string, firstLineNumber int) {
 	r.input.Sections = mapSlice(sections, dereference)
 }
 
-// listHeadings omits empty headings, and those in code blocks, lists and quotations.
-func listHeadings(body string) []heading {
+// locateHeadings returns the headings in order. It reports a line such as "##Corn",
+// which is meant to start a section but is not a heading.
+func (r *briefingReader) locateHeadings(body string, firstLineNumber int) []heading {
 	var headings []heading
+	headingsByOffset, offset := parseHeadings(body), 0
+	for index, line := range strings.SplitAfter(body, "\n") {
+		location := problem.Location{File: r.path, Line: firstLineNumber + index, Value: strings.TrimSpace(line)}
+		if current, isHeading := headingsByOffset[offset]; isHeading {
+			current.location = location
+			headings = append(headings, current)
+		} else if strings.HasPrefix(location.Value, "#") && r.findCommodityCode(line) != "" {
+			r.problems.Add(location, `is not a heading; write "##" and a plain space at the start of the line, outside of a code block`)
+		}
+		offset += len(line)
+	}
+	return headings
+}
+
+// parseHeadings returns the headings by startOffset. It omits empty ones, and those
+// in code blocks, lists and quotations.
+func parseHeadings(body string) map[int]heading {
+	headings := map[int]heading{}
 	source := []byte(body)
 	for node := markdown.Parse(source).FirstChild(); node != nil; node = node.NextSibling() {
 		parsed, isHeading := node.(*ast.Heading)
@@ -87,7 +105,8 @@ func listHeadings(body string) []heading {
 		if isUnderlined := !strings.Contains(body[startOffset:textOffset], "#"); isUnderlined {
 			endOffset = findNextLine(body, endOffset)
 		}
-		headings = append(headings, heading{parsed.Level, strings.TrimSpace(string(lines.Value(source))), startOffset, endOffset})
+		text := strings.TrimSpace(string(lines.Value(source)))
+		headings[startOffset] = heading{level: parsed.Level, text: text, startOffset: startOffset, endOffset: endOffset}
 	}
 	return headings
 }

@@ -108,7 +108,7 @@ func filterColumnsByName(columns []column, pattern *regexp.Regexp) []column {
 // formatChoices lists the first choices, and points out undecodable ones.
 func formatChoices[Choice any](choices []Choice) string {
 	listed := choices[:min(len(choices), maxListedChoiceCount)]
-	text := strings.Join(mapSlice(listed, func(choice Choice) string { return fmt.Sprint(choice) }), ", ")
+	text := strings.Join(mapSlice(listed, func(choice Choice) string { return strings.ReplaceAll(fmt.Sprint(choice), "\n", " ") }), ", ")
 	if len(listed) < len(choices) {
 		text += fmt.Sprintf(" and %d more", len(choices)-len(listed))
 	}

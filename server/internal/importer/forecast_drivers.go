@@ -63,7 +63,7 @@ func (r *forecastReader) readDrivers(records *recordTable) {
 		}
 		records.mapFields(r.sources, fmt.Sprintf("%s.drivers[%d]", group.field, len(group.input.Drivers)), row, driverColumnsByProperty)
 		group.input.Drivers = append(group.input.Drivers, oapi.Driver{
-			Name:          records.getText(row, "driver"),
+			Name:          strings.Join(strings.Fields(records.getText(row, "driver")), " "),
 			Direction:     cmp.Or(oapi.Direction(strings.ToLower(records.getText(row, "direction"))), impliedDirection),
 			Contribution:  contribution,
 			Elasticity:    elasticities[index],

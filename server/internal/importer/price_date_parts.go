@@ -13,9 +13,8 @@ var yearPattern = regexp.MustCompile(`^(?:19|20)\d\d$`)
 // datePartIndexes holds the columns of a date that is split. day is -1 for months.
 type datePartIndexes struct{ year, month, day int }
 
-// joinDateParts rewrites the month column of a sheet with separate year and month
-// columns as whole dates. An empty year repeats the one above. It reports whether
-// the sheet has such columns.
+// joinDateParts moves each year into the month column, if the sheet has separate
+// columns for them, and reports whether it has. An empty year repeats the one above.
 func joinDateParts(sheet *table.Sheet) bool {
 	indexes, found := findDateParts(sheet.Rows)
 	if !found {
@@ -30,15 +29,15 @@ func joinDateParts(sheet *table.Sheet) bool {
 		if !yearPattern.MatchString(year) || month == "" {
 			continue
 		}
-		switch {
-		case summaryPattern.MatchString(month):
-			// The label becomes the row's first text, which marks it as a total.
-			row.SetCell(indexes.year, table.Cell{})
-		case indexes.day >= 0:
-			row.Cells[indexes.month] = table.Cell{Text: year + "-" + month + "-" + row.GetCell(indexes.day).Text}
-		default:
-			row.Cells[indexes.month] = table.Cell{Text: year + "-" + month}
+		row.SetCell(indexes.year, table.Cell{})
+		if summaryPattern.MatchString(month) {
+			continue
 		}
+		date := year + "-" + month
+		if indexes.day >= 0 {
+			date += "-" + row.GetCell(indexes.day).Text
+		}
+		row.SetCell(indexes.month, table.Cell{Text: date})
 	}
 	return true
 }

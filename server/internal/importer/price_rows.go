@@ -17,12 +17,13 @@ func (r *priceReader) selectPriceRows(filter rowFilter) []table.Row {
 		switch {
 		case r.isAnnotation(row):
 			r.checkRepeatedHeader(row)
+			r.annotationRows = append(r.annotationRows, row)
 			r.skipped.AnnotationCount++
 		case !filter.matches(row):
 			r.skipped.FilteredCount++
 		case r.hasShiftedValue(row):
 			r.problems.Add(r.sheet.LocateRow(row), extraFieldsFormat, r.sheet.Delimiter)
-		case r.isMissingValue(r.valueColumn.getText(row)):
+		case r.isMissingValue(r.valueColumn.getText(row)) && row.GetCell(r.dateColumn.index).IsDate():
 			r.skipped.MissingValueCount++
 		default:
 			rows = append(rows, row)

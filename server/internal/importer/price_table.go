@@ -12,8 +12,12 @@ import (
 
 const maxHeaderRowCount = 5
 
-// dateShapePattern matches text that is meant as a date, valid or not.
-var dateShapePattern = regexp.MustCompile(`^\d{1,4}[-/.]\S{1,9}[-/.]\d{1,5}\b`)
+var (
+	// dateShapePattern matches text that starts like a day or a month, valid or not.
+	dateShapePattern = regexp.MustCompile(`^(?:\d{1,4}[-/.]\S{1,9}[-/.]\d{1,5}|\d{4}[-/mM][01]?\d|\d{1,2}[/.]\d{4})\b`)
+	// numberShapePattern matches a price in an unsupported notation, such as 545'2.
+	numberShapePattern = regexp.MustCompile(`^\d[-\d'.,/ ]*$`)
+)
 
 // priceTable is a sheet that is divided into titles, header and body.
 type priceTable struct {
@@ -53,7 +57,7 @@ func selectPriceTable(sheets []*table.Sheet, options PriceOptions) (*priceTable,
 		return tables[0], nil
 	case 0:
 		return nil, problem.New(location, "has no row with both a date, such as 2026-12-31, and a number; "+
-			"in a text file, separate the columns with commas, semicolons or tabs")
+			"a text file needs commas, semicolons or tabs between its columns, and a flag such as --encoding windows-1252 unless it is UTF-8")
 	default:
 		names := mapSlice(tables, func(t *priceTable) string { return strconv.Quote(t.sheet.Location.Sheet) })
 		return nil, problem.New(location, "several sheets could hold the prices; pass --sheet with one of: %s", formatChoices(names))
@@ -107,6 +111,8 @@ func profileSheet(sheet *table.Sheet) sheetProfile {
 				counters, hasDate = append(counters, &profile.dateCounts[index]), true
 			case isNumber:
 				counters, hasNumber = append(counters, &profile.numberCounts[index]), true
+			case numberShapePattern.MatchString(cell.Text):
+				counters = append(counters, &profile.numberCounts[index])
 			}
 		}
 		if hasDate && hasNumber {

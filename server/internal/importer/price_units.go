@@ -83,10 +83,10 @@ func (r *priceReader) listSeriesLabels(rows []table.Row, numbers []notation.Numb
 	return labels
 }
 
-// listTitleLabels returns the labels such as "in EUR/100 kg" above the header.
+// listTitleLabels returns the labels such as "in EUR/100 kg" in titles and footnotes.
 func (r *priceReader) listTitleLabels() []priceLabel {
 	var labels []priceLabel
-	for _, row := range r.titleRows {
+	for _, row := range slices.Concat(r.titleRows, r.annotationRows) {
 		for index, cell := range row.Cells {
 			if label := parsePriceLabel(cell.Text, r.sheet.LocateCell(row, index, "")); label.currency != "" && label.unit != "" {
 				labels = append(labels, label)

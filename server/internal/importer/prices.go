@@ -2,6 +2,7 @@ package importer
 
 import (
 	"fmt"
+	"strings"
 
 	"sheaf/server/internal/calendar"
 	"sheaf/server/internal/importer/notation"
@@ -57,6 +58,7 @@ type priceReader struct {
 	*priceTable
 	priceOptions            PriceOptions
 	dateColumn, valueColumn column
+	annotationRows          []table.Row
 	skipped                 SkippedRows
 }
 
@@ -155,11 +157,10 @@ func (r *priceReader) newLocator(pointRows []table.Row) Locator {
 			return problem.Location{Field: "--" + field}
 		}
 		var index int
-		var property string
-		if _, err := fmt.Sscanf(field, "prices[%d].%s", &index, &property); err != nil || index >= len(pointRows) {
+		if _, err := fmt.Sscanf(field, "prices[%d]", &index); err != nil || index >= len(pointRows) {
 			return problem.Location{File: r.sheet.Location.File, Field: field}
 		}
-		if property == "date" {
+		if strings.HasSuffix(field, ".date") {
 			return r.dateColumn.locateCell(pointRows[index])
 		}
 		return r.valueColumn.locateCell(pointRows[index])

@@ -22,8 +22,8 @@ const (
 )
 
 const (
-	minYear = 1800
-	maxYear = 2199
+	minYear = 1700
+	maxYear = 2999
 	// twoDigitYearPivot is the first two-digit year of the 20th century.
 	twoDigitYearPivot = 50
 )
@@ -72,7 +72,7 @@ func ParseDate(text string) (Date, bool) {
 		return Date{}, false
 	}
 	text = strings.ToLower(norm.NFC.String(normalizeText(text)))
-	text, timeOfDay := cutTimeOfDay(strings.TrimRight(text, "* "))
+	text, timeOfDay := cutTimeOfDay(strings.Trim(text, "* "))
 	text = weekdayPattern.ReplaceAllString(text, "")
 
 	var date Date

@@ -14,15 +14,16 @@ const (
 	separatorExpression = `[-/., ]`
 )
 
-// fixedLayouts match lower-case text. fields names the capture groups for buildDate.
+// fixedLayouts match lower-case text. fields names the capture groups for
+// buildDate. The layouts that can also be numbers accept fewer years.
 var fixedLayouts = []struct {
 	fields  string
 	pattern *regexp.Regexp
 }{
 	{"ymd", regexp.MustCompile(`^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$`)},
-	{"ymd", regexp.MustCompile(`^(\d{4})(\d{2})(\d{2})$`)},
+	{"ymd", regexp.MustCompile(`^(19\d\d|20\d\d)(\d{2})(\d{2})$`)},
 	{"ym", regexp.MustCompile(`^(\d{4})(?:[-/]|[- ]?m)(\d{1,2})$`)},
-	{"my", regexp.MustCompile(`^(\d{1,2})[-/.](\d{4})$`)},
+	{"my", regexp.MustCompile(`^(\d{1,2})[-/.](19\d\d|20\d\d)$`)},
 	{"yw", regexp.MustCompile(`^(\d{4})[-/ ]?k?w ?(\d{1,2})$`)},
 	{"wy", regexp.MustCompile(`^(?:k?w|week|woche) ?(\d{1,2})[-/., ]+(\d{4})$`)},
 	{"dmy", compileLayout(dayExpression, monthNameExpression, yearExpression)},

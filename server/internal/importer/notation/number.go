@@ -17,7 +17,8 @@ const (
 
 var (
 	// statusFlagPattern matches a footnote mark, or a flag such as p (provisional).
-	statusFlagPattern = regexp.MustCompile(`(?: ?\*+| [bdeprsu]{1,2}| ?\([bdeprsu]{1,2}\))$`)
+	statusFlagPattern    = regexp.MustCompile(`(?: ?\*+| [bdeprsu]{1,2}| ?\([bdeprsu]{1,2}\))$`)
+	trailingMinusPattern = regexp.MustCompile(`^(.*\d)-$`)
 	// numberPattern captures sign, prefix, sign, digits, exponent and suffix.
 	// The ",-" of a German whole amount is dropped.
 	numberPattern = regexp.MustCompile(`^([-+]?)([^\d.,+-]*)([-+]?)([.,]?\d(?:[\d.,' ]*\d)?)(?:[.,]-{1,2})?([eE][-+]?\d{1,2})?(.*)$`)
@@ -70,6 +71,8 @@ func ParseNumber(text string) (Number, bool) {
 	text = statusFlagPattern.ReplaceAllString(normalizeText(text), "")
 	if strings.HasPrefix(text, "(") && strings.HasSuffix(text, ")") {
 		text = "-" + text[1:len(text)-1]
+	} else if strings.HasSuffix(text, "-") {
+		text = trailingMinusPattern.ReplaceAllString(text, "-$1")
 	}
 	match := numberPattern.FindStringSubmatch(text)
 	if match == nil {

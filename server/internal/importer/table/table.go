@@ -9,6 +9,7 @@ import (
 	"unicode"
 
 	"github.com/xuri/excelize/v2"
+	"golang.org/x/text/unicode/norm"
 
 	"sheaf/server/internal/importer/inputfile"
 	"sheaf/server/internal/importer/notation"
@@ -24,7 +25,8 @@ var (
 	oleSignature = []byte("\xD0\xCF\x11\xE0")
 )
 
-// Cell is the trimmed content of a cell. A workbook's date cell is ISO 8601 text.
+// Cell is the content of a cell, trimmed and in Unicode NFC. A
+// workbook's date cell is ISO 8601 text.
 type Cell struct {
 	Text string
 	// IsNumeric marks a workbook's number cell, whose Text is a Go float literal.
@@ -34,7 +36,7 @@ type Cell struct {
 func newTextCells(texts []string) []Cell {
 	cells := make([]Cell, len(texts))
 	for index, text := range texts {
-		cells[index].Text = strings.TrimFunc(text, func(character rune) bool {
+		cells[index].Text = strings.TrimFunc(norm.NFC.String(text), func(character rune) bool {
 			return unicode.IsSpace(character) || character == '\u200B' || character == '\uFEFF'
 		})
 	}

@@ -1,0 +1,132 @@
+package main
+
+import (
+	"fmt"
+	"runtime"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"sheaf/server/internal/calendar"
+	"sheaf/server/internal/importer/notation"
+	"sheaf/server/internal/oapi"
+)
+
+const largeRowCount = 20_000
+
+func (f *fixture) exportWheatPrices() []oapi.PricePoint {
+	return decodeResult[oapi.PriceList](f, "prices export --commodity WHEAT").Items
+}
+
+// writeDailyPrices writes rowCount prices from 1700 on, and returns the file name.
+func (f *fixture) writeDailyPrices(rowCount int, extension string) string {
+	prices := make([]oapi.PricePoint, rowCount)
+	for index := range prices {
+		prices[index] = oapi.PricePoint{Date: calendar.NewDate(1700, time.January, 1+index), Value: 200 + float64(index%200)/4}
+	}
+	var content strings.Builder
+	wheat := oapi.Commodity{Code: "WHEAT", Unit: oapi.UnitT, Currency: "EUR"}
+	if extension == "xlsx" {
+		require.NoError(f.t, writePriceWorkbook(&content, wheat, prices))
+	} else {
+		require.NoError(f.t, writePriceCSV(&content, wheat, prices, notation.DecimalComma))
+	}
+	name := fmt.Sprintf("prices-%d.%s", rowCount, extension)
+	f.writeFile(name, content.String())
+	return name
+}
+
+func TestPricesImport_ReportsTheEffect(t *testing.T) {
+	f := newFixture(t)
+	f.requireSuccess("prices import wheat-prices.csv" + wheatFlags)
+	f.writeFile("update.csv", "Datum;Preis\n30.03.2026;217,25\n29.03.2026;n/a\n27.03.2026;216\n20.03.2026;214,5\n")
+
+	assert.JSONEq(t, `{
+		"commodityCode": "WHEAT", "addedCount": 1, "changedCount": 1, "unchangedCount": 1, "skippedCount": 1,
+		"skipped": {"missingValueCount": 1, "duplicateCount": 0, "filteredCount": 0, "annotationCount": 0},
+		"firstDate": "2026-03-20", "lastDate": "2026-03-30", "lastPrice": 217.25
+	}`, f.requireSuccess("prices import update.csv --json"+wheatFlags))
+}
+
+func TestPricesImport_OutlierNeedsTheFlag(t *testing.T) {
+	f := newFixture(t)
+	f.writeFile("prices.csv", "date,price\n2026-03-09,88.95\n2026-03-02,4.31\n")
+
+	message := f.requireFailure("prices import prices.csv" + wheatFlags)
+
+	assert.Contains(t, message, `prices.csv, row 2, column B (price), value "88.95": 88.95 on 2026-03-09 is more than double 4.31`)
+	assert.Contains(t, message, "pass --allow-outliers")
+	assert.Empty(t, f.exportWheatPrices())
+	assert.Equal(t, 2, decodeResult[importReport](f, "prices import prices.csv --allow-outliers"+wheatFlags).AddedCount)
+}
+
+func TestPricesImport_ReportsServerProblemsAsJSON(t *testing.T) {
+	f := newFixture(t)
+	f.writeFile("prices.csv", "date,price\n2026-03-02,0\n")
+
+	assert.JSONEq(t, `{
+		"message": "prices.csv, row 2, column B (price), value \"0\": 0 is not greater than 0",
+		"problems": [{"file": "prices.csv", "row": 2, "column": "B", "header": "price", "value": "0", "message": "0 is not greater than 0"}]
+	}`, f.requireFailure("prices import prices.csv --json"+wheatFlags))
+}
+
+func TestPricesImport_SendsALargeFileInOneRequest(t *testing.T) {
+	f := newFixture(t)
+
+	report := decodeResult[importReport](f, "prices import "+f.writeDailyPrices(largeRowCount, "csv")+wheatFlags)
+
+	// The report repeats the counts of one response.
+	assert.Equal(t, largeRowCount, report.AddedCount)
+}
+
+func TestPricesExport_ImportsAgainUnchanged(t *testing.T) {
+	f := newFixture(t)
+	f.writeFile("prices.csv", "2026-03-02,4.125\n2026-03-09,4.375\n")
+	f.requireSuccess("prices import prices.csv --decimal-separator ." + wheatFlags)
+
+	for name, flags := range map[string]string{"point.csv": "", "comma.csv": " --decimal-separator ,", "book.xlsx": ""} {
+		f.requireSuccess("prices export --commodity WHEAT --output " + name + flags)
+		assert.Equal(t, 2, decodeResult[importReport](f, "prices import "+name+wheatFlags).UnchangedCount, name)
+	}
+}
+
+func TestPricesDelete_NeedsConfirmation(t *testing.T) {
+	f := newFixture(t)
+	f.requireSuccess("prices import wheat-prices.csv" + wheatFlags)
+	const commandLine = "prices delete --commodity WHEAT --from 2026-01-01 --to 2026-01-31"
+
+	assert.Contains(t, f.requireFailure(commandLine), "pass --yes")
+	assert.Equal(t, "Deleted prices of WHEAT: 5\n", f.requireSuccess(commandLine+" --yes"))
+	assert.Len(t, f.exportWheatPrices(), 8)
+}
+
+// BenchmarkPricesImport_TenTimesTheRows reports the cost of 200,000 rows relative
+// to 20,000, from the file to PostgreSQL. A dry run inserts and rolls back.
+func BenchmarkPricesImport_TenTimesTheRows(b *testing.B) {
+	for _, extension := range []string{"csv", "xlsx"} {
+		b.Run(extension, func(b *testing.B) {
+			f := newFixture(b)
+			// 200,000 daily prices span 548 years, and none may be in the future.
+			f.Clock.Set(time.Date(2250, time.January, 1, 0, 0, 0, 0, time.UTC))
+			names := []string{f.writeDailyPrices(largeRowCount, extension), f.writeDailyPrices(10*largeRowCount, extension)}
+			var seconds, allocatedBytes [2]float64
+			for b.Loop() {
+				for index, name := range names {
+					var before, after runtime.MemStats
+					runtime.GC()
+					runtime.ReadMemStats(&before)
+					startTime := time.Now()
+					f.requireSuccess("prices import " + name + " --dry-run" + wheatFlags)
+					seconds[index] += time.Since(startTime).Seconds()
+					runtime.ReadMemStats(&after)
+					allocatedBytes[index] += float64(after.TotalAlloc - before.TotalAlloc)
+				}
+			}
+			b.ReportMetric(seconds[1]/seconds[0], "time-ratio")
+			b.ReportMetric(allocatedBytes[1]/allocatedBytes[0], "allocation-ratio")
+		})
+	}
+}
