@@ -8,6 +8,7 @@ import (
 	"net"
 	"net/http"
 	"os"
+	"runtime/debug"
 	"time"
 
 	"github.com/spf13/cobra"
@@ -15,6 +16,7 @@ import (
 	"gorm.io/gorm"
 
 	"sheaf/server/internal/account"
+	"sheaf/server/internal/assistant/interpret"
 	"sheaf/server/internal/config"
 	"sheaf/server/internal/database"
 	"sheaf/server/internal/httpapi"
@@ -29,6 +31,9 @@ const (
 	shutdownTimeout   = 20 * time.Second
 	maxHeaderBytes    = 32 << 10
 )
+
+// defaultGCPercent replaces Go's 100, which doubles the memory of every open stream.
+const defaultGCPercent = 30
 
 func newServeCommand(environment map[string]string) *cobra.Command {
 	return &cobra.Command{
@@ -45,6 +50,9 @@ Optional environment variables:
 			settings, err := config.LoadServer(environment)
 			if err != nil {
 				return err
+			}
+			if environment["GOGC"] == "" {
+				debug.SetGCPercent(defaultGCPercent)
 			}
 			logger := slog.New(slog.NewJSONHandler(command.ErrOrStderr(), nil))
 			jobs.RedirectRedisLog(logger)
@@ -78,11 +86,13 @@ func runServer(ctx context.Context, settings config.Server, db *gorm.DB, logger 
 		Redis:            *settings.Redis,
 		DatabaseIdentity: databaseIdentity,
 		Accounts:         services.Accounts,
+		Notifications:    services.Notifications,
 		Outbox:           services.Outbox,
 		MailSender:       settings.MailSender,
 		Logger:           logger,
 	}
 
+	go interpret.TrainModel()
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return serveHTTP(ctx, settings, services, logger) })
 	group.Go(func() error { return jobRunner.Run(ctx) })

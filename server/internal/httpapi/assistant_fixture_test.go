@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"sheaf/server/internal/assistant/interpret"
 	"sheaf/server/internal/httpapi/apitest"
 	"sheaf/server/internal/market/markettest"
 	"sheaf/server/internal/oapi"
@@ -15,6 +16,12 @@ const (
 	askPath           = "/assistant/ask"
 	conversationsPath = "/assistant/conversations"
 )
+
+func TestMain(m *testing.M) {
+	// Under the race detector, training inside the first request could exceed its timeout.
+	interpret.TrainModel()
+	m.Run()
+}
 
 // assistantFixture is a server with wheat and corn forecasts, and a client entitled to both.
 type assistantFixture struct {

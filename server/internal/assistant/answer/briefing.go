@@ -37,7 +37,12 @@ func (c *composer) composeBriefing(ctx context.Context) error {
 		if len(sections) <= 2 || text == "" {
 			text = strings.TrimSpace(quoteMarkdown(section.Overview) + " " + text)
 		}
-		c.addListItem("%s: %s", emphasize(c.findSubjects([]string{section.CommodityCode})[0].Name), text)
+		name := c.findSubjects([]string{section.CommodityCode})[0].Name
+		if remainder, startsWithName := strings.CutPrefix(text, name+" "); startsWithName {
+			c.addListItem("%s %s", emphasize(name), remainder)
+		} else {
+			c.addListItem("%s: %s", emphasize(name), text)
+		}
 	}
 	if omittedCount := len(sections) - maxListedSectionCount; omittedCount > 0 {
 		c.addSentence("The full briefing covers %s.", formatCount(omittedCount, "more market"))

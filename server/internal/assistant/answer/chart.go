@@ -59,7 +59,7 @@ func newFanChart(s subject, endDate calendar.Date) *oapi.ChartSpec {
 	chart := newPriceChart(s.Name+" forecast", s,
 		newLine("History", oapi.ChartSeriesRoleHistory, s.getRecentHistory()),
 		newLine("Median", oapi.ChartSeriesRoleMedian, s.getMedianUntil(endDate)))
-	chart.DividerDate = &s.forecast.AsOfDate
+	chart.DividerDate = &s.forecast.LastPriceDate
 	chart.Bands = &[]oapi.ChartBand{
 		newBand("P10–P90", func(point analysis.Point) (float64, float64) { return point.P10, point.P90 }),
 		newBand("P25–P75", func(point analysis.Point) (float64, float64) { return point.P25, point.P75 }),
@@ -67,10 +67,9 @@ func newFanChart(s subject, endDate calendar.Date) *oapi.ChartSpec {
 	return chart
 }
 
-// listPointsUntil returns the last price on the forecast's date, followed by
-// the forecast's points up to endDate.
+// listPointsUntil returns the last price, followed by the forecast's points up to endDate.
 func (s subject) listPointsUntil(endDate calendar.Date) []analysis.Point {
-	price, startDate := s.forecast.LastPrice, s.forecast.AsOfDate
+	price, startDate := s.forecast.LastPrice, s.forecast.LastPriceDate
 	origin := analysis.Point{Date: startDate, P10: price, P25: price, P50: price, P75: price, P90: price}
 	return append([]analysis.Point{origin}, filterSlice(market.ToAnalysisForecast(*s.forecast).Points, func(point analysis.Point) bool {
 		return point.Date.After(startDate) && !point.Date.After(endDate)
@@ -88,8 +87,10 @@ func (s subject) getHistory() analysis.Series {
 	return mapSlice(s.forecast.History, func(point oapi.PricePoint) analysis.Observation { return analysis.Observation(point) })
 }
 
+// getRecentHistory ends with the last price, where the fan opens.
 func (s subject) getRecentHistory() analysis.Series {
-	return s.getHistory().SelectRange(s.forecast.AsOfDate.AddWeeks(-chartHistoryWeeks), s.forecast.AsOfDate)
+	last := s.getLastPrice()
+	return append(s.getHistory().SelectRange(last.Date.AddWeeks(-chartHistoryWeeks), last.Date.AddDays(-1)), last)
 }
 
 func convertPath(path []oapi.PathPoint) analysis.Series {

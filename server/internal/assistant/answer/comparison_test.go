@@ -17,9 +17,9 @@ func TestComparison_DrawsPricesAndStatesSpreadForSameUnit(t *testing.T) {
 
 func TestComparison_DrawsSpreadOnRequest(t *testing.T) {
 	f := newFixture(t)
-	f.publishPrices("WHEAT", 204, 203)
-	f.publishPrices("CORN", 199, 200)
-	f.publishForecasts(newForecast("WHEAT", 0, 210), newForecast("CORN", 0, 195))
+	wheat := newForecast("WHEAT", 0, 210)
+	wheat.LastPrice = 203
+	f.publishForecasts(wheat, newForecast("CORN", 0, 195))
 
 	assert.Equal(t, map[string]float64{"Spread": 3, "Spread of the medians": 15}, getLastValues(f.askQuestions("wheat corn spread").Chart))
 }

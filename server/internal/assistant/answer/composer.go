@@ -29,6 +29,7 @@ type composer struct {
 	answer       Answer
 	labelDetails []string
 	isAfterList  bool
+	hasOtherYear bool
 }
 
 // addSentence continues the current paragraph, or starts one after a list.

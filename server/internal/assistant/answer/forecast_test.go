@@ -29,6 +29,19 @@ func TestForecast_DrawsFanUpToHorizon(t *testing.T) {
 	assert.Equal(t, []oapi.ChartBandPoint{{X: testToday.AddWeeks(4), Low: 200, High: 225}}, (*chart.Bands)[1].Points[4:])
 }
 
+func TestForecast_JoinsHistoryAndMedianAtLastPrice(t *testing.T) {
+	f := newFixture(t)
+	f.publishPrices("WHEAT", 190, 200, 204)
+	forecast := newForecast("WHEAT", 0, 210)
+	forecast.LastPriceDate = new(testToday.AddWeeks(-1))
+	f.publishForecasts(forecast)
+
+	series := f.askQuestions("wheat forecast").Chart.Series
+
+	assert.Equal(t, []oapi.ChartPoint{{X: "2026-03-16", Y: 190}, {X: "2026-03-23", Y: 200}}, series[0].Points)
+	assert.Equal(t, series[0].Points[1], series[1].Points[0])
+}
+
 func TestForecast_LeadsWithQuantilesForRangeQuestion(t *testing.T) {
 	assert.Contains(t, newForecastFixture(t).askQuestions("worst case for wheat in 12 weeks").Text,
 		"On 22 June, wheat has an 80% chance of being between **190.00** (P10) and **240.00 EUR/t** (P90)")

@@ -2,6 +2,7 @@ package answer
 
 import (
 	"context"
+	"strings"
 
 	"github.com/shopspring/decimal"
 
@@ -40,13 +41,13 @@ func (c *composer) composeHistory(ctx context.Context) error {
 
 func (c *composer) describePeriod(move priceMove, period interpret.Period, latest analysis.Observation) {
 	isOngoing := period.Contains(c.today)
-	label := c.formatPeriod(period)
-	opening := "For " + label
+	var opening string
 	if isOngoing {
-		label = "Since " + c.formatDate(move.prices[0].Date)
-		opening = label
+		opening = "Since " + c.formatDate(move.prices[0].Date)
+	} else {
+		opening = "For " + c.formatPeriod(period)
 	}
-	c.addLabelDetail(label)
+	c.addLabelDetail(strings.TrimPrefix(opening, "For "))
 	s, criterion := move.subject, c.query.Criterion
 	low, high := findExtremes(move.prices)
 

@@ -27,8 +27,8 @@ func (c *composer) composeKeyDates(ctx context.Context) error {
 	dates = c.narrowKeyDates(dates)
 	for _, date := range takeFirst(dates, maxListedDateCount) {
 		tags := ""
-		if len(date.CommodityCodes) > 0 && len(c.subjects) > 1 {
-			tags = " (" + summarizeNames(c.findSubjects(filterSlice(date.CommodityCodes, isSubject))) + ")"
+		if codes := filterSlice(date.CommodityCodes, isSubject); len(codes) > 0 && len(codes) < len(c.subjects) {
+			tags = " (" + summarizeNames(c.findSubjects(codes)) + ")"
 		}
 		c.addListItem("%s: %s%s", emphasize(date.Date.Time().Format("Mon ")+c.formatDate(date.Date)), truncateText(date.Label, maxQuoteLength), tags)
 	}

@@ -69,7 +69,7 @@ func formatChance(point analysis.Point, price float64, isBelow bool) string {
 // is so far away that it would flatten the fan.
 func (c *composer) addReferenceLine(name string, price float64, t target) {
 	if !analysis.IsOutlier(t.P50, price) {
-		line := analysis.Series{{Date: t.forecast.AsOfDate, Value: price}, {Date: t.Date, Value: price}}
+		line := analysis.Series{{Date: t.forecast.LastPriceDate, Value: price}, {Date: t.Date, Value: price}}
 		c.answer.Chart.Series = append(c.answer.Chart.Series, newLine(name, oapi.ChartSeriesRoleReference, line))
 	}
 }

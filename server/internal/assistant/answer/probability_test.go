@@ -26,7 +26,7 @@ func TestProbability_StatesChanceOnDate(t *testing.T) {
 func TestProbability_DrawsThreshold(t *testing.T) {
 	chart := newForecastFixture(t).askQuestions("chance wheat is above 230").Chart
 
-	assert.Equal(t, map[string]float64{"Median": 210, "230.00 EUR/t": 230}, getLastValues(chart))
+	assert.Equal(t, map[string]float64{"History": 200, "Median": 210, "230.00 EUR/t": 230}, getLastValues(chart))
 }
 
 func TestProbability_AsksAgainForOtherCurrency(t *testing.T) {

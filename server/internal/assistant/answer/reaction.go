@@ -29,8 +29,8 @@ func (c *composer) composeReaction(ctx context.Context) error {
 	effect := shock.ComputeEffect(t.P50, t.Date.DaysSince(s.forecast.AsOfDate), s.PriceDecimals)
 
 	c.addSentence("If %s %s %s%%, %s would be at %s on %s instead of %s, a difference of %s (%s).",
-		formatInlineDriver(result.Driver), selectBySign(result.ShockPct, "rose", "fell", "changed"), c.formatTypedNumber(math.Abs(result.ShockPct), 0),
-		s.getInlineName(), c.formatKeyPrice(effect.Shifted, s), c.formatDate(t.Date),
+		addArticle(formatInlineDriver(result.Driver)), selectBySign(result.ShockPct, "rose", "fell", "changed"),
+		c.formatTypedNumber(math.Abs(result.ShockPct), 0), s.getInlineName(), c.formatKeyPrice(effect.Shifted, s), c.formatDate(t.Date),
 		c.FormatPrice(effect.Baseline, s.Commodity), c.FormatSignedNumber(effect.Difference, s.PriceDecimals),
 		emphasize(c.FormatSignedPercent(effect.DifferencePct)))
 	c.addSentence("The effect builds toward %s, and half of it arrives within %s.",
@@ -40,9 +40,12 @@ func (c *composer) composeReaction(ctx context.Context) error {
 
 	baseline := s.getMedianUntil(t.Date)
 	shifted := slices.Concat(baseline[:1], convertPath(result.Shifted).SelectRange(baseline[0].Date.AddDays(1), t.Date))
-	c.answer.Chart = newPriceChart(s.Name+" with "+c.labelDetails[0], s,
+	c.answer.Chart = newPriceChart(s.Name+" with "+formatInlineDriver(result.Driver)+" "+c.formatShock(result.ShockPct), s,
 		newLine("With shock", oapi.ChartSeriesRoleHighlight, shifted), newLine("Baseline", oapi.ChartSeriesRoleReference, baseline))
-	c.addSource(oapi.AnswerSource{Kind: oapi.AnswerSourceKindReaction, CommodityCode: &s.Code, Label: s.Name + " in the Reaction Lab"})
+	c.addSource(oapi.AnswerSource{
+		Kind: oapi.AnswerSourceKindReaction, Label: s.Name + " in the Reaction Lab",
+		CommodityCode: &s.Code, Driver: &result.Driver, ShockPct: &result.ShockPct,
+	})
 	c.addForecastSources(s)
 	c.addSuggestions("And " + c.formatShock(-result.ShockPct) + "?")
 	for _, name := range takeFirst(filterSlice(driverNames, func(name string) bool { return name != result.Driver }), 2) {
@@ -85,7 +88,7 @@ func (c *composer) requireShock() bool {
 	if sign != 0 {
 		options = []float64{10 * sign, 20 * sign, market.MaxShockPct * sign}
 	}
-	c.askQuestion("By how much should "+formatInlineDriver(c.query.Driver)+" change?", mapSlice(options, c.formatShock)...)
+	c.askQuestion("By how much should "+addArticle(formatInlineDriver(c.query.Driver))+" change?", mapSlice(options, c.formatShock)...)
 	return false
 }
 
@@ -95,6 +98,6 @@ func (c *composer) formatShock(shockPct float64) string {
 
 func (c *composer) suggestShock(driver oapi.Driver) {
 	if canShock(driver) && c.principal.HasEntitlement(account.EntitlementReactionLab) {
-		c.addSuggestions("What if " + appendVerb(formatInlineDriver(driver.Name), "rises", "rise") + " 10%?")
+		c.addSuggestions("What if " + appendVerb(addArticle(formatInlineDriver(driver.Name)), "rises", "rise") + " 10%?")
 	}
 }

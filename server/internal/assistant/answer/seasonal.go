@@ -43,7 +43,7 @@ func (c *composer) composeSeasonal(ctx context.Context) error {
 		c.addSentence("Only %d of the last %d years have enough prices.", len(result.IncludedYears), years)
 	}
 	c.answer.Chart = newSeasonalChart(s, result)
-	c.addSource(oapi.AnswerSource{Kind: oapi.AnswerSourceKindSeasonal, CommodityCode: &s.Code, Label: s.Name + " in Seasonal Analysis"})
+	c.addSource(oapi.AnswerSource{Kind: oapi.AnswerSourceKindSeasonal, CommodityCode: &s.Code, Years: &years, Label: s.Name + " in Seasonal Analysis"})
 	for _, otherYears := range filterSlice([]int{5, defaultSeasonalYears, market.MaxSeasonalYears}, func(other int) bool { return other != years }) {
 		c.addSuggestions("Use " + formatCount(otherYears, "year"))
 	}

@@ -59,3 +59,14 @@ func TestSeasonal_DeniesWeakPattern(t *testing.T) {
 	assert.Contains(t, f.askQuestions("wheat seasonality over 2 years").Text,
 		"The analysis covers 3 to 15 years, so I used 3. Wheat shows **no clear seasonal pattern** over 3 years.")
 }
+
+func TestToolSources_CarryInputsOfAnswer(t *testing.T) {
+	f := newForecastFixture(t)
+	f.publishSeasonalPrices("WHEAT")
+
+	reaction := f.askQuestions("wheat if stocks fall 10%").Sources[0]
+
+	assert.Equal(t, new("Stocks"), reaction.Driver)
+	assert.Equal(t, new(-10.0), reaction.ShockPct)
+	assert.Equal(t, new(5), f.askQuestions("wheat seasonality over 5 years").Sources[0].Years)
+}

@@ -76,6 +76,14 @@ func formatInlineDriver(name string) string {
 	return name
 }
 
+// addArticle returns "the butter price", but "export demand".
+func addArticle(driverName string) string {
+	if lastWord := driverName[strings.LastIndex(driverName, " ")+1:]; slices.Contains([]string{"price", "rate", "crop", "harvest", "yield", "area"}, lastWord) {
+		return "the " + driverName
+	}
+	return driverName
+}
+
 // summarizeNames returns up to three names, or else their category or count.
 func summarizeNames(subjects []subject) string {
 	switch {
@@ -131,9 +139,14 @@ func (c *composer) formatTypedNumber(value float64, minDecimalCount int) string 
 	return c.FormatNumber(value, min(max(len(decimals), minDecimalCount), 4))
 }
 
-// formatDate omits the current year: "9 July".
+// formatDate omits the current year ("9 July") until the answer has named a
+// date of another year.
 func (c *composer) formatDate(date calendar.Date) string {
-	return strings.TrimSuffix(format.LongDate(date), " "+strconv.Itoa(c.today.Time().Year()))
+	c.hasOtherYear = c.hasOtherYear || date.Time().Year() != c.today.Time().Year()
+	if c.hasOtherYear {
+		return format.LongDate(date)
+	}
+	return date.Time().Format("2 January")
 }
 
 // formatPeriod returns "9 July", "March 2027", "2026" or "1 April to 30 June".

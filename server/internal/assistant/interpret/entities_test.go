@@ -71,6 +71,9 @@ func TestParseQuestion_ReadsThresholds(t *testing.T) {
 		"how likely is corn below one hundred and ninety point five": {Price: 190.5, IsBelow: true},
 		"chance that wheat, now at 215, exceeds 240":                 {Price: 240},
 		"chance over the next 12 weeks of corn below 190":            {Price: 190, IsBelow: true},
+		"chance that wheat won't fall below 190":                     {Price: 190},
+		"chance that wheat does not exceed 220":                      {Price: 220, IsBelow: true},
+		"chance wheat is between 200 and 220":                        {},
 		"how likely is pork to fall 10%":                             {ChangePct: new(-10.0), IsBelow: true},
 		"chance that wheat exceeds my budget":                        {IsBudget: true},
 	} {
@@ -99,6 +102,10 @@ func TestParseQuestion_ReadsSignedShocks(t *testing.T) {
 	} {
 		assert.Equal(t, &expected, parseQuery(question).ShockPct, question)
 	}
+}
+
+func TestParseQuestion_DoesNotMixTwoShocks(t *testing.T) {
+	assert.Equal(t, parseQuery("wheat if energy +10%"), parseQuery("wheat if energy +10% and stocks -20%"))
 }
 
 func TestParseQuestion_MatchesPublishedDrivers(t *testing.T) {

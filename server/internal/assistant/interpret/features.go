@@ -28,7 +28,7 @@ func extractFeatures(parsed parsedText) featureVector {
 		segment.weight = adjustWeight(segment.weight, parsed.getRequest())
 		previous := token{stem: "^"}
 		for _, token := range segment.tokens {
-			if token.endsClause() || token.is("the") {
+			if token.endsClause() || token.is("the") && !previous.is("is", "are") { // "What is the P90?" differs from "what is P90?".
 				continue
 			}
 			if !token.isInPhrase { // "Up to date" says nothing about dates.
@@ -66,7 +66,7 @@ func adjustWeight(weight float64, request tokenList) float64 {
 	switch {
 	case request.hasConcept("verify"):
 		return max(weight, secondaryRequestWeight)
-	case request.hasConcept(commodityPlaceholder, groupPlaceholder, "all_markets"):
+	case request.hasConcept(commodityPlaceholder, groupPlaceholder, "all_markets") && !request.hasConcept("pronoun"):
 		return weight * weight
 	default:
 		return weight

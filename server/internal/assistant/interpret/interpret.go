@@ -7,6 +7,7 @@
 package interpret
 
 import (
+	"cmp"
 	"slices"
 	"sync"
 
@@ -86,10 +87,11 @@ func ParseQuestion(input Input) Result {
 	case query.Intent == oapi.IntentHelp && isUnderstood:
 		return Result{Query: query, Context: input.Previous, HelpTopic: parsed.helpTopic}
 	case query.Intent == oapi.IntentUnsupported:
-		return Result{Query: unsupported, Context: input.Previous}
+		return Result{Query: unsupported, Context: input.Previous, UncoveredName: findPricedDriver(parsed.getRequest())}
 	case isAboutOtherSubject(parsed, query, predictions[0].intent):
 		query.CommodityCodes, query.IsGroup, query.Threshold = nil, false, Threshold{}
-		return Result{Query: unsupported, Context: query, UncoveredName: findUncoveredName(parsed.findSubjects())}
+		name := cmp.Or(findUncoveredName(parsed.findSubjects()), findPricedDriver(parsed.getRequest()))
+		return Result{Query: unsupported, Context: query, UncoveredName: name}
 	case !isUnderstood:
 		subject := Query{CommodityCodes: query.CommodityCodes, IsGroup: query.IsGroup}
 		candidates := []oapi.Intent{query.Intent, predictions[1].intent, predictions[2].intent}

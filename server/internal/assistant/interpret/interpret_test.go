@@ -17,6 +17,7 @@ func TestParseQuestion_FollowUpEqualsCompleteQuestion(t *testing.T) {
 		"corn forecast for 12 weeks":            {"wheat forecast for 12 weeks", "and corn?"},
 		"wheat forecast for 26 weeks":           {"wheat forecast", "six months"},
 		"wheat forecast for 4 weeks":            {"cocoa news", "wheat 4w"},
+		"wheat P90":                             {"wheat forecast", "what is the P90?"},
 		"wheat drivers":                         {"wheat forecast", "thanks", "why?"},
 		"wheat price now":                       {"wheat a year ago", "and now?"},
 		"wheat two years ago":                   {"wheat a year ago", "and two years?"},
@@ -44,6 +45,17 @@ func TestParseQuestion_FollowsRequestInsteadOfBackground(t *testing.T) {
 		"so um our supplier says cream will go up so I just wanted to check what it cost six months ago":                   oapi.IntentHistory,
 		"I'm not asking whether to buy, only why cream is so high":                                                         oapi.IntentDrivers,
 		"We buy a lot of wheat. Please proofread the attached letter.":                                                     oapi.IntentUnsupported,
+	} {
+		assert.Equal(t, expected, parseQuery(question).Intent, question)
+	}
+}
+
+func TestParseQuestion_UnderstandsStarterQuestionsOfApp(t *testing.T) {
+	for question, expected := range map[string]oapi.Intent{
+		"Chart raw milk path": oapi.IntentForecast, "Which market rises most?": oapi.IntentRanking,
+		"Compare wheat and corn": oapi.IntentComparison, "What drives oats?": oapi.IntentDrivers,
+		"What changed for cocoa?": oapi.IntentRevision, "Euro exchange rate +10% for pork": oapi.IntentReaction,
+		"Seasonal pattern of cream": oapi.IntentSeasonal, "What’s due this week?": oapi.IntentKeyDates,
 	} {
 		assert.Equal(t, expected, parseQuery(question).Intent, question)
 	}

@@ -56,24 +56,34 @@ type marketIndex struct {
 func (v *vocabulary) indexMarkets(markets []Market) *marketIndex {
 	index := &marketIndex{vocabulary: v, markets: markets}
 	for _, market := range markets {
-		words := splitWords(market.Name)
-		index.addName(words, name{nameCommodity, market.Code})
-		index.addName(splitWords(market.Code), name{nameCommodity, market.Code})
+		tokens := v.tokenizeName(market.Name)
+		index.addName(tokens, name{nameCommodity, market.Code})
+		index.addName(v.tokenizeName(market.Code), name{nameCommodity, market.Code})
 		// Once "Feed barley" is published, "barley" is no longer uncovered.
-		lastWord := words[max(0, len(words)-1):]
-		if names, end := v.names.matchStems(v.newTokens(lastWord), 0); end > 0 && names[0].kind == nameUncovered {
+		lastWord := tokens[max(0, len(tokens)-1):]
+		if names, end := v.names.matchStems(lastWord, 0); end > 0 && names[0].kind == nameUncovered {
 			index.addName(lastWord, name{nameCommodity, market.Code})
 		}
 	}
 	for _, driverName := range listDriverNames(markets, nil) {
-		index.addName(splitWords(driverName), name{kind: nameDriver})
+		index.addName(v.tokenizeName(driverName), name{kind: nameDriver})
 	}
 	return index
 }
 
-func (m *marketIndex) addName(words []string, meaning name) {
+// tokenizeName returns the tokens of a published name, which callers must not modify.
+func (v *vocabulary) tokenizeName(publishedName string) tokenList {
+	if cached, isCached := v.tokensByPublishedName.Load(publishedName); isCached {
+		return cached.(tokenList)
+	}
+	tokens := v.applyRewrites(v.newTokens(splitWords(publishedName)))
+	v.tokensByPublishedName.Store(publishedName, tokens)
+	return tokens
+}
+
+func (m *marketIndex) addName(tokens tokenList, meaning name) {
 	var stems []string
-	for _, token := range m.vocabulary.applyRewrites(m.vocabulary.newTokens(words)) {
+	for _, token := range tokens {
 		stems = append(stems, token.stem)
 		if token.isUnknown {
 			m.newWords = append(m.newWords, token.text)

@@ -46,3 +46,8 @@ func matchSelfCorrection(tokens tokenList, start int) (token, int) {
 	}
 	return tokens[end], end + 1
 }
+
+// isNegatedAt detects the "below" of "will not fall below".
+func isNegatedAt(tokens tokenList, index int) bool {
+	return tokens.at(index-1).is("not", "no", "never") || tokens.at(index-2).is("not", "never")
+}

@@ -29,7 +29,8 @@ func buildQuery(parsed parsedText, class oapi.Intent, input Input) Query {
 	if class == intentFollowUp {
 		query.Intent = resolveFollowUpIntent(parsed, input.Previous)
 	}
-	if class == oapi.IntentHistory && hasOnlyFutureTime(parsed, input.Today) {
+	if class == oapi.IntentHistory && hasOnlyFutureTime(parsed, input.Today) ||
+		class == oapi.IntentHelp && len(input.Previous.CommodityCodes) > 0 && asksForQuantile(parsed.getRequest()) {
 		query.Intent = oapi.IntentForecast
 	}
 	if query.Intent == oapi.IntentHelp || query.Intent == oapi.IntentUnsupported {
@@ -74,6 +75,11 @@ func hasOnlyFutureTime(parsed parsedText, today calendar.Date) bool {
 	dates := listEntities[dateEntity](parsed.findSegment(datePlaceholder))
 	return len(dates) > 0 && dates[0](today, false).Start.Before(today.AddWeeks(halfYearWeeks)) &&
 		!parsed.hasConcept(pastDurationPlaceholder, "past", "since", "history", "previous", "change", "extreme", "average", "outcome", "now")
+}
+
+// asksForQuantile tells "what is the P90?" from "what is P90?" and "what is the P90 for?".
+func asksForQuantile(request tokenList) bool {
+	return request.at(1).is("is", "are") && request.at(2).is("the") && request.at(3).hasConcept("quantile") && request.at(4).is("", "?")
 }
 
 // resolveFollowUpIntent keeps the previous intent unless the fragment has an

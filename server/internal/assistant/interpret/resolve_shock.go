@@ -14,10 +14,7 @@ const genericTermWeight = 0.25
 
 // resolveShock sets Driver, which is one of driverNames or empty, and ShockPct.
 func (q *Query) resolveShock(parsed parsedText, inherited Query, driverNames []string) {
-	tokens := parsed.findSegment(percentPlaceholder)
-	if tokens == nil {
-		tokens = parsed.getRequest()
-	}
+	tokens := findShockTokens(parsed)
 	q.Driver = cmp.Or(findDriver(tokens, driverNames), findDriver(parsed.findSegment(driverPlaceholder), driverNames))
 	if q.Driver == "" && !parsed.hasConcept(driverPlaceholder) && slices.Contains(driverNames, inherited.Driver) {
 		q.Driver = inherited.Driver
@@ -44,6 +41,28 @@ func (q *Query) resolveShock(parsed parsedText, inherited Query, driverNames []s
 	} else {
 		q.ShockSign = sign
 	}
+}
+
+// findShockTokens returns the segment that states the shock. If that has several
+// percentages, it returns the first clause that has one together with a driver.
+func findShockTokens(parsed parsedText) tokenList {
+	tokens := parsed.findSegment(percentPlaceholder)
+	switch len(listEntities[percentEntity](tokens)) {
+	case 0:
+		return parsed.getRequest()
+	case 1:
+		return tokens
+	}
+	start := 0
+	for index, token := range tokens {
+		if token.is("and", "or", "but", "while", ",") || index == len(tokens)-1 {
+			if clause := tokens[start : index+1]; clause.hasConcept(percentPlaceholder) && clause.hasConcept(driverPlaceholder) {
+				return clause
+			}
+			start = index + 1
+		}
+	}
+	return tokens
 }
 
 // findShockSign returns the sign of the direction word that is nearest to the
@@ -97,7 +116,7 @@ func findDriver(tokens tokenList, driverNames []string) (bestName string) {
 	hasSpecificTopic := slices.ContainsFunc(mentionedTerms, func(term string) bool { return term[0] == '#' && !isGenericTerm(term) })
 	bestScore := 0.0
 	for _, driverName := range driverNames {
-		score, terms := 0.0, vocabulary.listDriverTerms(vocabulary.applyRewrites(vocabulary.newTokens(splitWords(driverName))))
+		score, terms := 0.0, vocabulary.listDriverTerms(vocabulary.tokenizeName(driverName))
 		for _, term := range terms {
 			if slices.Contains(mentionedTerms, term) && isGenericTerm(term) {
 				score += genericTermWeight

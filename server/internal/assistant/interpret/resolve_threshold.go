@@ -19,6 +19,8 @@ func (q *Query) resolveThreshold(parsed parsedText, inherited Query, markets []M
 		slices.Equal(inherited.CommodityCodes, q.CommodityCodes) || request.hasConcept("same")
 
 	switch {
+	case slices.ContainsFunc(request, func(t token) bool { return t.is("between") }) && !request.hasConcept("above", "below"):
+		// A range is not a threshold, so the answer asks for one.
 	case hasPrice:
 		q.Threshold = newThreshold(price, q.CommodityCodes, markets)
 	case len(percents) > 0:
@@ -61,7 +63,7 @@ func findThresholdDirection(parsed parsedText) (isBelow, isFound bool) {
 			for index, token := range segment.tokens {
 				next := segment.tokens.at(segment.tokens.skipWords(index+1, "the", "next", "coming"))
 				if token.hasConcept(concepts[:]...) && (!token.is("over") || !next.hasConcept(durationPlaceholder, datePlaceholder)) {
-					return token.hasConcept(concepts[1]), true
+					return token.hasConcept(concepts[1]) != isNegatedAt(segment.tokens, index), true
 				}
 			}
 		}

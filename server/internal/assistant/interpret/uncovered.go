@@ -1,6 +1,11 @@
 package interpret
 
-import "sheaf/server/internal/oapi"
+import (
+	"slices"
+	"strings"
+
+	"sheaf/server/internal/oapi"
+)
 
 // isAboutOtherSubject reports whether a market question is about something that
 // the provider does not publish, so that no other commodity may stand in for it.
@@ -49,4 +54,18 @@ func findUncoveredName(tokens tokenList) string {
 		}
 	}
 	return ""
+}
+
+// findPricedDriver returns "natural gas" for "natural gas forecast", where a
+// driver stands in the position of a commodity, and otherwise "".
+func findPricedDriver(request tokenList) string {
+	drivers := listEntities[driverEntity](request)
+	if len(drivers) != 1 || slices.ContainsFunc(request, isSubject) {
+		return ""
+	}
+	name, _, hasPriceSuffix := strings.Cut(drivers[0].text, " price")
+	if !hasPriceSuffix && !request.hasConcept("price", "forecast") {
+		return ""
+	}
+	return name
 }

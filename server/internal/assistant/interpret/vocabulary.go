@@ -7,6 +7,7 @@ import (
 	"maps"
 	"slices"
 	"strings"
+	"sync"
 	"unicode"
 
 	"github.com/kljensen/snowball/english"
@@ -24,7 +25,7 @@ const (
 	commodityPriority  = 100
 )
 
-// vocabulary holds the files of data/vocabulary. It is immutable once loaded.
+// vocabulary holds the files of data/vocabulary. Once loaded, it is safe for concurrent use.
 type vocabulary struct {
 	// stems has an entry for every word of the vocabulary files and examples.
 	stems map[string]string
@@ -37,6 +38,8 @@ type vocabulary struct {
 	currencies     trie[string]
 	units          trie[string]
 	names          trie[name]
+
+	tokensByPublishedName sync.Map
 }
 
 func loadVocabulary(examples []example) *vocabulary {

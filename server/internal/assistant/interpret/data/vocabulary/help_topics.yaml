@@ -6,7 +6,7 @@ quantiles: p10, p90, p25, p75, percentile, quantile, 80 % range
 median: p50, median, central path
 fan_chart: fan, band, shaded, shading, cone, confidence interval, range
 assessment: bullish, bearish, neutral, assessment
-driver: driver, contribution
+driver: driver, contribution, drivers
 elasticity: elasticity, half life
 error: mape, naive, coverage, track record, average error, backtest
 horizon: horizon
