@@ -39,3 +39,10 @@ test('emits only text elements and http(s) anchors for any input', () => {
     { seed: 1, numRuns: 3000 },
   );
 });
+
+// Fails if Babel rewrites the `u` flag of marked's regular expressions.
+test('closes bold after a character outside the Basic Multilingual Plane', () => {
+  expect(convertMarkdown('**Firmer 📈**')).toBe(
+    '<p><strong>Firmer 📈</strong></p>\n',
+  );
+});
