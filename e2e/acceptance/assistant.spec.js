@@ -3,7 +3,7 @@ import {
   storeConversation,
 } from '../../dev/testing/storeConversation.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
-import { openTab } from '../support/app.js';
+import { openTab, pressButton } from '../support/app.js';
 import {
   askQuestion,
   getButton,
@@ -25,7 +25,7 @@ const openAsNewUser = async page => {
 };
 
 const openLatestConversation = async page => {
-  await getButton(page, 'Conversation history').click();
+  await pressButton(page, 'Conversation history');
   await page.getByTestId('conversation-row').first().click();
 };
 
@@ -83,7 +83,7 @@ test('the server answers every starter of a forecast with a chart', async ({
   await page.getByRole('button', { name: /^Wheat,/ }).click();
 
   for (const index of [0, 1, 2, 3]) {
-    await getButton(page, 'Ask').click();
+    await pressButton(page, 'Ask');
     await expect(getButton(page, 'What drives wheat?')).toBeVisible();
     await page.getByTestId('starter').nth(index).click();
     await expect(page.getByTestId('answer-chart')).toBeVisible();
@@ -106,8 +106,24 @@ test('each kind of source opens its screen', async ({ page }) => {
     await expect(
       page.getByRole('heading', { name: expectedHeading }).first(),
     ).toBeVisible();
-    await getButton(page, 'Back').click();
+    await pressButton(page, 'Back');
   }
+});
+
+test('the Reaction Lab opens with the shock of its answer', async ({
+  page,
+}) => {
+  await openAsNewUser(page);
+  await askQuestion(page, 'Wheat if stocks fall 15%');
+  const text = await page.getByTestId('answer-text').textContent();
+  const [price] = /[\d.]+(?=\sEUR)/.exec(text);
+
+  await page.getByRole('link', { name: /Reaction Lab/ }).click();
+
+  await expect(getLastAnswer(page)).toBeHidden();
+  await expect(
+    page.getByText(price, { exact: true }).filter({ visible: true }).first(),
+  ).toBeVisible();
 });
 
 test('a retry after a lost response stores the question once', async ({
@@ -121,10 +137,10 @@ test('a retry after a lost response stores the question once', async ({
   );
   await askQuestion(page, QUESTION);
 
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
   await expect(page.getByTestId('answer-chart')).toBeVisible();
-  await getButton(page, 'New conversation').click();
-  await getButton(page, 'Conversation history').click();
+  await pressButton(page, 'New conversation');
+  await pressButton(page, 'Conversation history');
 
   await expect(page.getByTestId('conversation-row')).toHaveCount(1);
   await page.getByTestId('conversation-row').click();
@@ -209,7 +225,7 @@ test('a cut stream is completed by Retry', async ({ page, stub }) => {
   await expect(page.getByRole('alert')).toContainText('connection dropped');
 
   stub.faults.cutStream = false;
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
 
   await expect(page.getByTestId('answer-chart')).toBeVisible();
   await expect(page.getByTestId('answer')).toHaveCount(1);
@@ -247,13 +263,13 @@ test.describe('a long conversation on a small phone', () => {
     await askQuestion(page, QUESTION);
 
     await expect(
-      getLastAnswer(page).getByTestId('chart-readout'),
+      getLastAnswer(page).getByTestId('answer-chart'),
     ).toBeInViewport();
     await expect(getLastTag(page)).toBeInViewport({ ratio: 1 });
   });
 
   test('scrolls to the end of the answer on request', async ({ page }) => {
-    await getButton(page, 'Scroll to the end').click();
+    await pressButton(page, 'Scroll to the end');
 
     await expect(
       getLastAnswer(page).getByText(/not investment advice/),
@@ -279,7 +295,7 @@ test.describe('a long conversation on a small phone', () => {
   });
 
   test('shows earlier messages on request', async ({ page }) => {
-    await getButton(page, 'Show earlier messages').click();
+    await pressButton(page, 'Show earlier messages');
 
     await expect(page.getByText('Question 95')).toBeAttached();
     await expect(page.getByText('Question 100')).not.toBeInViewport();

@@ -1,5 +1,5 @@
 import { TEST_LOGINS } from '../../dev/testLogins.js';
-import { enableAirplaneMode, signIn } from '../support/app.js';
+import { enableAirplaneMode, pressButton, signIn } from '../support/app.js';
 import {
   askQuestion,
   getButton,
@@ -59,7 +59,7 @@ Object.entries(QUESTION_GROUPS).forEach(([groupName, questions]) => {
         await expect(endButton).toBeHidden();
         await captureScreen(page, `assistant-answer-${name}-end`);
       }
-      await getButton(page, 'New conversation').click();
+      await pressButton(page, 'New conversation');
     }
   });
 });
@@ -67,12 +67,12 @@ Object.entries(QUESTION_GROUPS).forEach(([groupName, questions]) => {
 test('assistant composer', async ({ page }) => {
   await signIn(page, await createUser(TEST_LOGINS.everything));
   await openForecast(page, 'Soybean meal');
-  await getButton(page, 'Ask').click();
+  await pressButton(page, 'Ask');
   await captureWhenVisible(
     getButton(page, 'Chart soybean meal path'),
     'new-commodity',
   );
-  await getButton(page, 'New conversation').click();
+  await pressButton(page, 'New conversation');
   await captureScreen(page, 'assistant-new');
 
   await getInput(page).fill('We buy wheat for three mills. '.repeat(68));
@@ -89,18 +89,18 @@ test('assistant faults', async ({ page, stub }) => {
   await captureWhenVisible(page.getByLabel('Preparing the answer'), 'sending');
 
   Object.assign(stub.faults, { timeout: false, stalledStream: true });
-  await getButton(page, 'Stop').click();
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Stop');
+  await pressButton(page, 'Retry');
   await captureWhenVisible(getLastAnswer(page).getByText('EUR/t'), 'streaming');
-  await getButton(page, 'Stop').click();
+  await pressButton(page, 'Stop');
   await captureScreen(page, 'assistant-stopped');
 
   Object.assign(stub.faults, { stalledStream: false, cutStream: true });
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
   await captureWhenVisible(page.getByText(/connection dropped/), 'failed');
 
   Object.assign(stub.faults, { cutStream: false, invalidChart: true });
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
   await captureWhenVisible(getButton(page, 'Why?'), 'invalid-chart');
 
   stub.getUser(TEST_LOGINS.everything).conversations = [];
@@ -108,32 +108,32 @@ test('assistant faults', async ({ page, stub }) => {
   await captureWhenVisible(page.getByText(/was deleted/), 'deleted');
 
   stub.faults.rateLimited = true;
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
   await captureWhenVisible(page.getByText(/limit reached/), 'limit-reached');
 });
 
 test('assistant history', async ({ page }) => {
   await openAssistant(page, await createUser(TEST_LOGINS.everything));
-  await getButton(page, 'Conversation history').click();
+  await pressButton(page, 'Conversation history');
   await captureWhenVisible(
     page.getByText('No conversations yet'),
     'history-empty',
   );
 
-  await getButton(page, 'Ask a question').click();
+  await pressButton(page, 'Ask a question');
   for (const question of [
     'chart corn path',
     'Compare soybean meal and rapeseed meal',
     'Any news on cocoa?',
   ]) {
-    await getButton(page, 'New conversation').click();
+    await pressButton(page, 'New conversation');
     await askQuestion(page, question);
   }
-  await getButton(page, 'Conversation history').click();
+  await pressButton(page, 'Conversation history');
   await captureWhenVisible(getButton(page, 'Delete Corn outlook'), 'history');
-  await getButton(page, 'Delete Corn outlook').click();
+  await pressButton(page, 'Delete Corn outlook');
   await captureWhenVisible(getButton(page, 'Delete'), 'history-delete');
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
 
   await enableAirplaneMode(page);
   await captureScreen(page, 'assistant-history-offline');
@@ -147,6 +147,6 @@ test('assistant history', async ({ page }) => {
 test('assistant history while loading', async ({ page, stub }) => {
   await openAssistant(page, TEST_LOGINS.everything);
   stub.faults.timeout = true;
-  await getButton(page, 'Conversation history').click();
+  await pressButton(page, 'Conversation history');
   await captureWhenVisible(page.getByRole('progressbar'), 'history-loading');
 });

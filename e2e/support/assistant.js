@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openTab, signIn } from './app.js';
+import { openTab, pressButton, signIn } from './app.js';
 
 export const getButton = (page, name) =>
   page.getByRole('button', { name, exact: true });
@@ -16,7 +16,7 @@ export const openAssistant = async (page, login) => {
 
 export const sendQuestion = async (page, question) => {
   await getInput(page).fill(question);
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
 };
 
 /** Sends `question` and waits until its answer has ended. */

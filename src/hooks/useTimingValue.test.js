@@ -1,12 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
+import { emitReducedMotion } from '../../dev/testing/emitReducedMotion';
 import { useTimingValue } from './useTimingValue';
-
-const [, emitReducedMotion] =
-  AccessibilityInfo.addEventListener.mock.calls.find(
-    ([eventName]) => eventName === 'reduceMotionChanged',
-  );
 
 const startTransition = ({ isMotionReduced }) => {
   const onFinish = jest.fn();

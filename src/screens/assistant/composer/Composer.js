@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -36,6 +37,7 @@ const Composer = ({ commodityCode, lastAnswer }) => {
   const styles = useThemedStyles(createStyles);
   const { height: windowHeight } = useWindowDimensions();
   const dispatch = useDispatch();
+  const inputRef = useRef(null);
   const draft = useSelector(selectDraft);
   const isAnswering = useSelector(selectIsAnswering);
   const isOffline = useIsOffline();
@@ -46,6 +48,8 @@ const Composer = ({ commodityCode, lastAnswer }) => {
   const length = countCharacters(question);
 
   const sendDraft = () => {
+    // iOS commits a pending autocorrection on blur, which would restore the text.
+    inputRef.current.clear();
     dispatch(draftChanged(''));
     askQuestion(question);
   };
@@ -58,6 +62,7 @@ const Composer = ({ commodityCode, lastAnswer }) => {
       <View style={styles.row}>
         {/* `maxLength` is omitted because it truncates pasted text. */}
         <TextInput
+          ref={inputRef}
           multiline
           aria-label={t('composer.label')}
           aria-disabled={isOffline}

@@ -90,7 +90,7 @@ const createStyles = ({ colors, cardShadow }) =>
     content: { paddingHorizontal: spacing.lg, paddingBottom: 10 },
     endButton: {
       position: 'absolute',
-      right: spacing.lg,
+      alignSelf: 'center',
       bottom: spacing.sm,
       borderRadius: radii.pill,
       borderWidth: 1,
