@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sheaf/server/internal/database/databasetest"
+	"sheaf/server/internal/processtest"
 )
 
 func TestMigrateCreatesDatabaseOnlyOnRequest(t *testing.T) {
@@ -21,26 +22,28 @@ func TestMigrateCreatesDatabaseOnlyOnRequest(t *testing.T) {
 	databaseURL, err := url.Parse(existingURL)
 	require.NoError(t, err)
 	databaseURL.Path = databaseName
-	i := &installation{t: t, environment: map[string]string{"DATABASE_URL": databaseURL.String()}}
+	i := processtest.NewInstallationOnDatabase(t, existingURL)
+	i.Environment["DATABASE_URL"] = databaseURL.String()
 
-	assert.Contains(t, i.requireFailure("migrate"), "does not exist")
-	assert.Regexp(t, `applied: [1-9]`, i.requireSuccess("migrate", "--create-database"))
-	assert.Contains(t, i.requireSuccess("migrate", "--create-database"), "applied: 0")
+	assert.Contains(t, i.RequireFailure("migrate"), "does not exist")
+	assert.Regexp(t, `applied: [1-9]`, i.RequireSuccess("migrate", "--create-database"))
+	assert.Contains(t, i.RequireSuccess("migrate", "--create-database"), "applied: 0")
 }
 
 func TestCommandsRefuseOutdatedSchema(t *testing.T) {
 	t.Parallel()
-	i := newInstallationOnDatabase(t, databasetest.CreateEmpty(t))
+	i := processtest.NewInstallationOnDatabase(t, databasetest.CreateEmpty(t))
 
-	assert.Contains(t, i.requireFailure("serve"), "run `sheaf-server migrate`")
-	assert.Contains(t, i.requireFailure("api-key", "list"), "run `sheaf-server migrate`")
+	assert.Contains(t, i.RequireFailure("serve"), "run `sheaf-server migrate`")
+	assert.Contains(t, i.RequireFailure("api-key", "list"), "run `sheaf-server migrate`")
 }
 
 func TestServeReportsAllInvalidVariables(t *testing.T) {
 	t.Parallel()
-	i := &installation{t: t, environment: map[string]string{"JWT_SECRET": "short"}}
+	i := processtest.NewInstallationOnDatabase(t, databasetest.CreateEmpty(t))
+	i.Environment = map[string]string{"JWT_SECRET": "short"}
 
-	stderr := i.requireFailure("serve")
+	stderr := i.RequireFailure("serve")
 
 	assert.Contains(t, stderr, "DATABASE_URL: is required")
 	assert.Contains(t, stderr, "JWT_SECRET: must have at least 32 bytes, got 5")
@@ -49,12 +52,12 @@ func TestServeReportsAllInvalidVariables(t *testing.T) {
 func TestAPIKeyCreatePrintsOnlyTheKey(t *testing.T) {
 	t.Parallel()
 
-	assert.Regexp(t, `^sheaf_\w{52}\n$`, newInstallation(t).requireSuccess("api-key", "create", "--name", "News desk"))
+	assert.Regexp(t, `^sheaf_\w{52}\n$`, processtest.NewInstallation(t).RequireSuccess("api-key", "create", "--name", "News desk"))
 }
 
 func TestAPIKeyCommandsRefuseInvalidArguments(t *testing.T) {
 	t.Parallel()
-	i := newInstallation(t)
+	i := processtest.NewInstallation(t)
 
 	for expectedMessage, args := range map[string][]string{
 		`required flag(s) "name"`:            {"api-key", "create"},
@@ -63,26 +66,26 @@ func TestAPIKeyCommandsRefuseInvalidArguments(t *testing.T) {
 		`active API key "unknown" not found`: {"api-key", "revoke", "--name", "unknown"},
 		`unknown command "delete"`:           {"api-key", "delete"},
 	} {
-		assert.Contains(t, i.requireFailure(args...), expectedMessage)
+		assert.Contains(t, i.RequireFailure(args...), expectedMessage)
 	}
 }
 
 func TestAPIKeyRevokeTakesEffectOnNextRequest(t *testing.T) {
 	t.Parallel()
-	i := newInstallation(t)
-	server := i.startServer()
+	i := processtest.NewInstallation(t)
+	server := i.StartServer()
 	server.Provider.Get("/provider/status").RequireStatus(http.StatusOK)
 
-	i.requireSuccess("api-key", "revoke", "--name", "terminal")
+	i.RequireSuccess("api-key", "revoke", "--name", "terminal")
 
 	server.Provider.Get("/provider/status").RequireStatus(http.StatusUnauthorized)
 }
 
 func TestAPIKeyListShowsRevokedKeyAndItsReplacement(t *testing.T) {
 	t.Parallel()
-	i := newInstallation(t)
-	i.requireSuccess("api-key", "revoke", "--name", "terminal")
-	i.requireSuccess("api-key", "create", "--name", "terminal")
+	i := processtest.NewInstallation(t)
+	i.RequireSuccess("api-key", "revoke", "--name", "terminal")
+	i.RequireSuccess("api-key", "create", "--name", "terminal")
 
-	assert.Regexp(t, `^NAME +CREATED +STATUS\nterminal +\S+ +revoked \S+\nterminal +\S+ +active\n$`, i.requireSuccess("api-key", "list"))
+	assert.Regexp(t, `^NAME +CREATED +STATUS\nterminal +\S+ +revoked \S+\nterminal +\S+ +active\n$`, i.RequireSuccess("api-key", "list"))
 }

@@ -19,6 +19,7 @@ import (
 	"sheaf/server/internal/httpapi/apitest"
 	"sheaf/server/internal/oapi"
 	"sheaf/server/internal/pdf/pdftest"
+	"sheaf/server/internal/processtest"
 )
 
 func writePEMFile(t *testing.T, blockType string, data []byte) string {
@@ -34,11 +35,11 @@ func TestServeTerminatesTLS(t *testing.T) {
 	defer certificateSource.Close()
 	privateKey, err := x509.MarshalPKCS8PrivateKey(certificateSource.TLS.Certificates[0].PrivateKey)
 	require.NoError(t, err)
-	i := newInstallation(t)
-	i.environment["TLS_CERT_FILE"] = writePEMFile(t, "CERTIFICATE", certificateSource.Certificate().Raw)
-	i.environment["TLS_KEY_FILE"] = writePEMFile(t, "PRIVATE KEY", privateKey)
+	i := processtest.NewInstallation(t)
+	i.Environment["TLS_CERT_FILE"] = writePEMFile(t, "CERTIFICATE", certificateSource.Certificate().Raw)
+	i.Environment["TLS_KEY_FILE"] = writePEMFile(t, "PRIVATE KEY", privateKey)
 
-	response, err := certificateSource.Client().Get(strings.Replace(i.startServer().URL, "http", "https", 1) + "/readyz")
+	response, err := certificateSource.Client().Get(strings.Replace(i.StartServer().URL, "http", "https", 1) + "/readyz")
 
 	require.NoError(t, err)
 	defer response.Body.Close()
@@ -47,7 +48,7 @@ func TestServeTerminatesTLS(t *testing.T) {
 
 func TestServeRendersPDFOutsideCheckout(t *testing.T) {
 	t.Parallel()
-	server := newInstallation(t).startServer()
+	server := processtest.NewInstallation(t).StartServer()
 	content := server.PublishWheatContent(time.Now().UTC())
 
 	response := server.SignInNewUser("WHEAT").Get("/briefings/" + content.BriefingID.String() + "/pdf")
@@ -57,19 +58,19 @@ func TestServeRendersPDFOutsideCheckout(t *testing.T) {
 
 func TestShutdownEndsOpenStreams(t *testing.T) {
 	t.Parallel()
-	server := newInstallation(t).startServer()
+	server := processtest.NewInstallation(t).StartServer()
 	stream := server.SignInNewUser("WHEAT").OpenStream(http.MethodGet, "/notifications/stream", nil)
 
-	require.NoError(t, server.command.Process.Signal(syscall.SIGTERM))
+	require.NoError(t, server.Command.Process.Signal(syscall.SIGTERM))
 
 	assert.Empty(t, stream.ReadAllEvents())
-	assert.NoError(t, server.command.Wait())
+	assert.NoError(t, server.Command.Wait())
 }
 
 func TestLoginLimitSpansProcessesAndIgnoresUntrustedForwardedFor(t *testing.T) {
 	t.Parallel()
-	i := newInstallation(t)
-	servers := []serverProcess{i.startServer(), i.startServer()}
+	i := processtest.NewInstallation(t)
+	servers := []processtest.ServerProcess{i.StartServer(), i.StartServer()}
 	postLogin := func(index int) *apitest.Response {
 		client := servers[index%2].Anonymous.WithHeader("X-Forwarded-For", fmt.Sprintf("192.0.2.%d", index))
 		return client.Post("/auth/login", oapi.LoginRequest{Email: "client@example.com", Password: "incorrect-password"})
@@ -84,8 +85,8 @@ func TestLoginLimitSpansProcessesAndIgnoresUntrustedForwardedFor(t *testing.T) {
 
 func TestPublicationReachesStreamAndCacheOfAnotherProcess(t *testing.T) {
 	t.Parallel()
-	i := newInstallation(t)
-	publisher, client := i.startServer(), i.startServer().SignInNewUser("WHEAT")
+	i := processtest.NewInstallation(t)
+	publisher, client := i.StartServer(), i.StartServer().SignInNewUser("WHEAT")
 	stream := client.OpenStream(http.MethodGet, "/notifications/stream", nil)
 	require.Empty(t, listForecasts(client))
 
@@ -98,8 +99,8 @@ func TestPublicationReachesStreamAndCacheOfAnotherProcess(t *testing.T) {
 
 func TestRevokedEntitlementTakesEffectInAnotherProcess(t *testing.T) {
 	t.Parallel()
-	i := newInstallation(t)
-	publisher, client := i.startServer(), i.startServer().SignInNewUser("WHEAT", "CORN")
+	i := processtest.NewInstallation(t)
+	publisher, client := i.StartServer(), i.StartServer().SignInNewUser("WHEAT", "CORN")
 	publisher.PublishWheatContent(time.Now().UTC())
 	require.Len(t, listForecasts(client), 1)
 

@@ -1,0 +1,9 @@
+package main
+
+import (
+	"testing"
+
+	"sheaf/server/internal/processtest"
+)
+
+func TestMain(m *testing.M) { processtest.RunWithBinaries(m) }
