@@ -24,6 +24,10 @@ type Principal struct {
 	UserID       uuid.UUID
 	SessionID    uuid.UUID
 	Entitlements []string
+	// MarketVersion changes with every write to commodities, prices or forecasts.
+	// Reading it with the entitlements saves cached routes a second query. It is
+	// empty unless the principal comes from AuthenticateAccessToken.
+	MarketVersion string
 }
 
 // HasEntitlement reports whether the principal holds code.

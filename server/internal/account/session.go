@@ -3,6 +3,8 @@ package account
 import (
 	"context"
 	"crypto/rand"
+	"database/sql"
+	"errors"
 
 	"github.com/google/uuid"
 	"github.com/lib/pq"
@@ -99,40 +101,17 @@ func (s *Service) AuthenticateAccessToken(ctx context.Context, accessToken strin
 	if err != nil {
 		return Principal{}, err
 	}
-	principals, err := s.queryPrincipals(ctx, "sessions.id = ?", claims.SessionID)
-	if err != nil {
-		return Principal{}, err
-	}
-	principal, isActive := principals[claims.SessionID]
-	if !isActive {
+	principal := Principal{SessionID: claims.SessionID}
+	err = s.db.ConnPool.QueryRowContext(ctx, principalQuery, claims.SessionID).
+		Scan(&principal.UserID, pq.Array(&principal.Entitlements), &principal.MarketVersion)
+	if errors.Is(err, sql.ErrNoRows) {
 		return Principal{}, errInvalidToken
 	}
-	return principal, nil
+	return principal, err
 }
 
-// LoadPrincipals returns the current principals by session id. Sessions that
-// have ended, and those of disabled users, are absent.
-func (s *Service) LoadPrincipals(ctx context.Context, sessionIDs []uuid.UUID) (map[uuid.UUID]Principal, error) {
-	return s.queryPrincipals(ctx, "sessions.id = ANY(?)", pq.Array(sessionIDs))
-}
-
-func (s *Service) queryPrincipals(ctx context.Context, condition string, argument any) (map[uuid.UUID]Principal, error) {
-	rows, err := s.db.WithContext(ctx).Raw(`
-		SELECT users.id, sessions.id, entitlements
-		FROM sessions JOIN users ON users.id = user_id
-		WHERE revoked_at IS NULL AND NOT is_disabled AND `+condition, argument).Rows()
-	if err != nil {
-		return nil, err
-	}
-	defer rows.Close()
-
-	principals := map[uuid.UUID]Principal{}
-	for rows.Next() {
-		var principal Principal
-		if err := rows.Scan(&principal.UserID, &principal.SessionID, pq.Array(&principal.Entitlements)); err != nil {
-			return nil, err
-		}
-		principals[principal.SessionID] = principal
-	}
-	return principals, rows.Err()
-}
+// principalQuery runs for every request, so it bypasses GORM's statement builder.
+const principalQuery = `
+	SELECT users.id, entitlements, (SELECT sha256(string_agg(uuid_send(content_version), '')) FROM commodities)
+	FROM sessions JOIN users ON users.id = user_id
+	WHERE sessions.id = $1 AND revoked_at IS NULL AND NOT is_disabled`

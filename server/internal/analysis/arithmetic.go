@@ -2,7 +2,11 @@
 // Arguments are finite, and prices are positive.
 package analysis
 
-import "github.com/shopspring/decimal"
+import (
+	"math"
+
+	"github.com/shopspring/decimal"
+)
 
 // percentDecimals is the precision of every reported percentage.
 const percentDecimals = 1
@@ -10,15 +14,31 @@ const percentDecimals = 1
 // Round rounds value half away from zero in decimal arithmetic. It never
 // returns negative zero.
 func Round(value float64, decimalCount int) float64 {
+	if rounded, isExact := roundFloat(value, decimalCount); isExact {
+		return rounded
+	}
 	return decimal.NewFromFloat(value).Round(int32(decimalCount)).InexactFloat64()
 }
 
 // ComputeChangePct returns the change from base to value in percent, rounded to
 // one decimal. base must not be zero.
 func ComputeChangePct(base, value float64) float64 {
+	if rounded, isExact := roundFloat(100*(value-base)/base, percentDecimals); isExact {
+		return rounded
+	}
 	decimalBase := decimal.NewFromFloat(base)
 	change := decimal.NewFromFloat(value).Sub(decimalBase)
 	return change.Shift(2).DivRound(decimalBase, percentDecimals).InexactFloat64()
+}
+
+// roundFloat rounds without the allocations of decimal arithmetic. Both give the
+// same result unless floating-point error could move value across a tie.
+func roundFloat(value float64, decimalCount int) (rounded float64, isExact bool) {
+	const maxScaledValue, minTieDistance = 1e9, 1e-4
+	scale := math.Pow10(decimalCount)
+	scaled := value * scale
+	nearest := math.Floor(scaled + 0.5)
+	return nearest / scale, decimalCount >= 0 && math.Abs(scaled) < maxScaledValue && math.Abs(scaled-nearest) < 0.5-minTieDistance
 }
 
 // ComputeDifference returns value − base after rounding both to decimalCount

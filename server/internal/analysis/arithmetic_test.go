@@ -4,7 +4,9 @@ import (
 	"math"
 	"testing"
 
+	"github.com/shopspring/decimal"
 	"github.com/stretchr/testify/assert"
+	"pgregory.net/rapid"
 
 	"sheaf/server/internal/analysis"
 )
@@ -23,6 +25,18 @@ func TestRounding_NeverReturnsNegativeZero(t *testing.T) {
 func TestRound_UsesDecimalValue(t *testing.T) {
 	assert.Equal(t, 1.01, analysis.Round(1.005, 2))
 	assert.Equal(t, -2.68, analysis.Round(-2.675, 2))
+}
+
+func TestRound_EqualsDecimalArithmetic(t *testing.T) {
+	rapid.Check(t, func(t *rapid.T) {
+		decimalCount := rapid.Int32Range(0, 9).Draw(t, "decimalCount")
+		firstCoefficient := rapid.Int64Range(-1e13, 1e13).Draw(t, "firstCoefficient")
+		// Two further decimals run through all their values, including a tie.
+		for offset := range int64(100) {
+			value := decimal.New(firstCoefficient+offset, -decimalCount-2)
+			assert.Equal(t, value.Round(decimalCount).InexactFloat64(), analysis.Round(value.InexactFloat64(), int(decimalCount)))
+		}
+	})
 }
 
 func TestComputeDifference_AgreesWithRoundedOperands(t *testing.T) {

@@ -36,6 +36,17 @@ func TestListCommodities_ReturnsOnlyEntitled(t *testing.T) {
 	assert.Empty(t, apitest.Decode[oapi.CommodityList](f.SignInNewUser().Get("/commodities")).Items)
 }
 
+func TestListCommodities_ReflectsWritesOfOtherProcess(t *testing.T) {
+	f := newMarketFixture(t)
+	peerClient := f.StartPeer().NewClient(f.client.Token)
+	peerClient.Get("/commodities").RequireStatus(http.StatusOK)
+
+	input := oapi.CommodityInput{Name: "Milling wheat", Unit: "t", Currency: "EUR", Category: "grains"}
+	f.Provider.Put("/provider/commodities/WHEAT", input).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, input.Name, apitest.Decode[oapi.CommodityList](peerClient.Get("/commodities")).Items[0].Name)
+}
+
 func TestSaveCommodity_CreatesAndChanges(t *testing.T) {
 	f := newMarketFixture(t)
 	input := oapi.CommodityInput{Name: " Feed grain ", Unit: "bu", Currency: "USD", Category: "softs", Benchmark: "Chicago"}

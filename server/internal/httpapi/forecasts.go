@@ -42,8 +42,7 @@ func (h *handler) WithdrawForecast(ctx context.Context, request ginserver.Withdr
 	return ginserver.WithdrawForecast204Response{}, h.Market.WithdrawForecast(ctx, request.ID)
 }
 
-// forecastListResponse sends a list that is already compressed, so its route
-// bypasses the gzip middleware.
+// forecastListResponse sends a list that is already compressed.
 type forecastListResponse struct {
 	list        market.EncodedForecastList
 	ifNoneMatch *string

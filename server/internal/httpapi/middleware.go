@@ -2,15 +2,17 @@ package httpapi
 
 import (
 	"cmp"
+	"compress/gzip"
 	"context"
+	"fmt"
 	"mime"
 	"net/http"
 	"strconv"
 	"strings"
 	"time"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
 )
 
 const minCompressedBytes = 1024
@@ -93,12 +95,18 @@ func getBearerToken(c *gin.Context) string {
 	return strings.TrimSpace(token)
 }
 
-func compressJSON() gin.HandlerFunc {
-	return gzip.Gzip(gzip.BestSpeed,
-		gzip.WithMinLength(minCompressedBytes),
-		gzip.WithCustomShouldCompressFn(func(c *gin.Context) bool {
-			return getOperation(c).isCompressible && acceptsGzip(c)
-		}))
+// compressJSON leaves a response alone if its handler has set Content-Encoding.
+func compressJSON(next http.Handler) (http.Handler, error) {
+	wrapHandler, err := gzhttp.NewWrapper(
+		gzhttp.ContentTypes([]string{gin.MIMEJSON}),
+		gzhttp.MinSize(minCompressedBytes),
+		gzhttp.CompressionLevel(gzip.BestSpeed),
+		gzhttp.EnableZstd(false),
+	)
+	if err != nil {
+		return nil, fmt.Errorf("configure compression: %w", err)
+	}
+	return wrapHandler(next), nil
 }
 
 // acceptsGzip reports whether Accept-Encoding lists gzip with a non-zero weight.

@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
+	"net/http"
 
 	"github.com/gin-gonic/gin"
 
@@ -26,7 +27,7 @@ type handler struct {
 
 // NewRouter returns the HTTP handler of the API. Its open-ended event streams
 // close when ctx is done. Only trustedProxies may set X-Forwarded-For.
-func NewRouter(ctx context.Context, services *Services, logger *slog.Logger, trustedProxies []string) (*gin.Engine, error) {
+func NewRouter(ctx context.Context, services *Services, logger *slog.Logger, trustedProxies []string) (http.Handler, error) {
 	operations, err := loadOperations()
 	if err != nil {
 		return nil, fmt.Errorf("load API contract: %w", err)
@@ -43,8 +44,6 @@ func NewRouter(ctx context.Context, services *Services, logger *slog.Logger, tru
 		logRequests(logger),
 		setDefaultHeaders,
 		abortOnError(operations.resolveOperation),
-		compressJSON(),
-		// A panic must not unwind through compressJSON, which would send a 200.
 		gin.CustomRecoveryWithWriter(nil, abortWithPanic),
 		limitDuration(ctx),
 		abortOnError(limitBodySize),
@@ -62,7 +61,7 @@ func NewRouter(ctx context.Context, services *Services, logger *slog.Logger, tru
 	ginserver.RegisterHandlersWithOptions(router, strictHandler, ginserver.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithBindingError(c, err) },
 	})
-	return router, nil
+	return compressJSON(router)
 }
 
 // abortOnError adapts a request check to a middleware.

@@ -9,8 +9,8 @@ import (
 type contentVersion string
 
 // cache is a bounded LRU cache. Unless a value is immutable, its key contains a
-// contentVersion that the request has just read from the database, so a write by
-// any server process makes the outdated entries unreachable.
+// version that was current when the request arrived, so a write by any server
+// process makes the outdated entries unreachable.
 type cache[Key comparable, Value any] struct {
 	*lru.Cache[Key, Value]
 }

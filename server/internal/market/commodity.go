@@ -3,6 +3,7 @@ package market
 import (
 	"context"
 	"fmt"
+	"slices"
 	"strings"
 
 	"github.com/lib/pq"
@@ -96,15 +97,29 @@ func changeUnit(tx *gorm.DB, stored, changed oapi.Commodity) error {
 	return violations.Err()
 }
 
+// loadCatalogue returns all commodities, at least as recent as principal.
+func (s *Service) loadCatalogue(ctx context.Context, principal account.Principal) ([]commodityRow, error) {
+	loadRows := func() ([]commodityRow, error) { return loadCommodities(s.db.WithContext(ctx)) }
+	if principal.MarketVersion == "" {
+		return loadRows()
+	}
+	return s.catalogueCache.getOrLoad(principal.MarketVersion, loadRows)
+}
+
 func (s *Service) loadEntitledCommodities(ctx context.Context, principal account.Principal) ([]commodityRow, error) {
-	return loadCommodities(filterByCodes(s.db.WithContext(ctx), principal.CommodityCodes()))
+	rows, err := s.loadCatalogue(ctx, principal)
+	return slices.DeleteFunc(slices.Clone(rows), func(row commodityRow) bool { return !principal.HasEntitlement(row.Code) }), err
 }
 
 func (s *Service) loadEntitledCommodity(ctx context.Context, principal account.Principal, code string) (commodityRow, error) {
 	if err := principal.RequireEntitlement(code); err != nil {
 		return commodityRow{}, err
 	}
-	return loadCommodity(s.db.WithContext(ctx), code)
+	rows, err := s.loadCatalogue(ctx, principal)
+	if err != nil {
+		return commodityRow{}, err
+	}
+	return selectCommodity(rows, code)
 }
 
 func loadCommodities(query *gorm.DB) ([]commodityRow, error) {
@@ -120,10 +135,16 @@ func loadCommodity(query *gorm.DB, code string) (commodityRow, error) {
 	if err != nil {
 		return commodityRow{}, err
 	}
-	if len(rows) == 0 {
-		return commodityRow{}, apperror.NotFound("commodity " + code)
+	return selectCommodity(rows, code)
+}
+
+func selectCommodity(rows []commodityRow, code string) (commodityRow, error) {
+	for _, row := range rows {
+		if row.Code == code {
+			return row, nil
+		}
 	}
-	return rows[0], nil
+	return commodityRow{}, apperror.NotFound("commodity " + code)
 }
 
 func filterByCodes(query *gorm.DB, codes []string) *gorm.DB {

@@ -8,8 +8,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-
-	"github.com/lib/pq"
+	"strings"
 
 	"sheaf/server/internal/account"
 	"sheaf/server/internal/oapi"
@@ -25,18 +24,15 @@ type EncodedForecastList struct {
 // EncodeLatestForecasts returns the result of ListLatestForecasts in encoded
 // form. Users with the same entitlements share one cache entry.
 func (s *Service) EncodeLatestForecasts(ctx context.Context, principal account.Principal) (EncodedForecastList, error) {
-	// Content versions are unique across commodities, so their digest also
-	// identifies the set of entitlements.
-	var versionDigest string
-	err := s.db.WithContext(ctx).Raw(`
-		SELECT sha256(coalesce(string_agg(uuid_send(content_version), '' ORDER BY display_order), ''))
-		FROM commodities WHERE code = ANY(?)`,
-		pq.StringArray(principal.CommodityCodes())).Row().Scan(&versionDigest)
+	commodities, err := s.loadEntitledCommodities(ctx, principal)
 	if err != nil {
-		return EncodedForecastList{}, fmt.Errorf("load content versions: %w", err)
+		return EncodedForecastList{}, err
 	}
-	return s.forecastListCache.getOrLoad(versionDigest, func() (EncodedForecastList, error) {
-		forecasts, err := s.ListLatestForecasts(ctx, principal)
+	// Content versions are unique across commodities, so the key also identifies
+	// the set of entitlements.
+	key := strings.Join(mapSlice(commodities, func(row commodityRow) string { return string(row.ContentVersion) }), "")
+	return s.forecastListCache.getOrLoad(key, func() (EncodedForecastList, error) {
+		forecasts, err := s.findLatestForecasts(ctx, commodities...)
 		if err != nil {
 			return EncodedForecastList{}, err
 		}

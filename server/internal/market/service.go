@@ -17,6 +17,7 @@ import (
 
 // Cache capacities in entries. An entry takes 10 to 40 KB with weekly forecasts.
 const (
+	catalogueCacheSize    = 4
 	forecastCacheSize     = 4096
 	forecastListCacheSize = 1024
 	accuracyCacheSize     = 256
@@ -30,6 +31,7 @@ type Service struct {
 	db  *gorm.DB
 	now func() time.Time
 
+	catalogueCache    cache[string, []commodityRow]
 	forecastCache     cache[forecastCacheKey, *oapi.Forecast]
 	forecastListCache cache[string, EncodedForecastList]
 	accuracyCache     cache[contentVersion, oapi.ForecastAccuracy]
@@ -42,6 +44,7 @@ func NewService(db *gorm.DB, now func() time.Time) *Service {
 	return &Service{
 		db:                db,
 		now:               now,
+		catalogueCache:    newCache[string, []commodityRow](catalogueCacheSize),
 		forecastCache:     newCache[forecastCacheKey, *oapi.Forecast](forecastCacheSize),
 		forecastListCache: newCache[string, EncodedForecastList](forecastListCacheSize),
 		accuracyCache:     newCache[contentVersion, oapi.ForecastAccuracy](accuracyCacheSize),
