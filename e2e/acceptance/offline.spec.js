@@ -1,11 +1,13 @@
 import { TEST_LOGINS } from '../../dev/testLogins.js';
 import { enableAirplaneMode, openTab, signIn } from '../support/app.js';
 import { callProvider, createUser } from '../support/backend.js';
+import { getFeedCards, openBriefing } from '../support/content.js';
 import { expect, test } from '../support/fixtures.js';
 
 const getForecastRows = page => page.getByTestId('forecast-row');
 
-const getBanner = page => page.getByText(/^Offline – data as of .+\.$/);
+const getBanner = page =>
+  page.getByText(/^Offline – data as of .+\.$/).filter({ visible: true });
 
 const listStoredKeys = (page, serviceName) =>
   page.evaluate(name => window.sheafServices[name].getAllKeys(), serviceName);
@@ -37,6 +39,21 @@ test('acceptance check 5: offline cache works', async ({ page }) => {
 
   await expect(getForecastRows(page)).toHaveText([/Wheat/, /Cocoa/]);
   await expect(getBanner(page)).toBeVisible();
+
+  await openTab(page, 'Briefings');
+  await expect(page.getByTestId('briefing-card').first()).toBeVisible();
+  await expect(getBanner(page)).toBeVisible();
+
+  await openBriefing(page);
+  await expect(page.getByTestId('fan-chart')).toBeVisible();
+  await expect(getBanner(page)).toBeVisible();
+
+  await openTab(page, 'News');
+  await expect(getFeedCards(page).first()).toBeVisible();
+  await expect(getBanner(page)).toBeVisible();
+
+  await openTab(page, 'Assistant');
+  await expect(page.getByLabel('Your question')).not.toBeEditable();
 });
 
 test('a relaunch revalidates the stored forecasts with their ETag', async ({

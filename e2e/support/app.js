@@ -25,3 +25,6 @@ export const enableAirplaneMode = async page => {
     window.sheafServices.network.setReachability(false),
   );
 };
+
+export const pressButton = (page, name) =>
+  page.getByRole('button', { name, exact: true }).click();

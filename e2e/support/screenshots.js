@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { expect } from '@playwright/test';
 import { ARTIFACTS_DIRECTORY } from '../../dev/environment/paths.js';
 
 const ANIMATION_DURATION_MS = 350;
@@ -18,4 +19,12 @@ export const captureScreen = async (page, name) => {
       ),
     });
   }
+};
+
+/** Waits until `text` is visible, then saves the screen. */
+export const captureWithText = async (page, name, text) => {
+  await expect(
+    page.getByText(text).filter({ visible: true }).first(),
+  ).toBeVisible();
+  await captureScreen(page, name);
 };

@@ -6,6 +6,7 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import ChangePill from '../../../components/ChangePill';
 import FanChart from '../../../components/charts/FanChart';
+import Divider from '../../../components/Divider';
 import Notice from '../../../components/Notice';
 import TextLink from '../../../components/TextLink';
 import { formatRecentDate } from '../../../format';
@@ -24,19 +25,22 @@ const ForecastCard = ({ section, switcher }) => {
       trailing={switcher}
       style={hasChart && styles.cardWithLink}
     >
+      {forecast && (
+        <View style={styles.change}>
+          <ChangePill value={forecast.pathChangePct} />
+          <AppText variant="caption" color="textSecondary">
+            {t('detail.forecastCaption', {
+              date: formatRecentDate(forecast.asOfDate),
+            })}
+          </AppText>
+        </View>
+      )}
       {forecastSummary ? (
-        <AppText style={styles.summary}>{forecastSummary}</AppText>
+        <AppText style={styles.spaced}>{forecastSummary}</AppText>
       ) : null}
       {hasChart ? (
         <>
-          <View style={styles.change}>
-            <ChangePill value={forecast.pathChangePct} />
-            <AppText variant="caption" color="textSecondary">
-              {t('detail.forecastCaption', {
-                date: formatRecentDate(forecast.asOfDate),
-              })}
-            </AppText>
-          </View>
+          <Divider style={styles.spaced} />
           <FanChart
             isCompact
             key={forecast.id}
@@ -62,12 +66,12 @@ export default ForecastCard;
 
 const styles = StyleSheet.create({
   cardWithLink: { paddingBottom: spacing.xs },
-  summary: { marginBottom: spacing.sm },
+  spaced: { marginBottom: spacing.md },
   change: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: 6,
-    marginBottom: spacing.md,
+    marginBottom: spacing.sm,
   },
 });
