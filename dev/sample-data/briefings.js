@@ -2,6 +2,7 @@ import { addDays, addWeeks, countDays, getWeekStart } from '../dates.js';
 import { SAMPLE_COMMODITIES } from './commodities.js';
 import { findStrongestDriver, formatDriverPhrase } from './drivers.js';
 
+const MAX_STEADY_CHANGE_PCT = 0.3;
 const UNIT_LABELS = { t: 't', kg: 'kg', '100kg': '100 kg' };
 const GENERAL_EVENTS = [
   'Supply and demand report',
@@ -38,10 +39,28 @@ const composeForecastSummary = (commodity, { path, lastPrice }) => {
   return `We expect the price to ${verb} ${formatPriceWithUnit(p50, commodity)} by ${formatDate(date)}.`;
 };
 
-const composeLeadSentence = (commodity, { drivers }) => {
+/** The briefing list shows these sentences, so `variantIndex` varies their wording. */
+const composeLeadSentence = (commodity, { path, lastPrice }, variantIndex) => {
+  const name = commodity.name.toLowerCase();
+  const changePct = (path[3].p50 / lastPrice - 1) * 100;
+  if (Math.abs(changePct) < MAX_STEADY_CHANGE_PCT) {
+    return `The ${name} market looks steady.`;
+  }
+  const amount = `${Math.abs(changePct).toFixed(1)}%`;
+  const [adjective, verb, noun] =
+    changePct > 0 ? ['higher', 'firm', 'gain'] : ['lower', 'ease', 'decline'];
+  const sentences = [
+    `We see ${name} ${amount} ${adjective} in four weeks.`,
+    `${commodity.name} should ${verb} by ${amount} over the coming month.`,
+    `The four-week outlook for ${name} is a ${noun} of ${amount}.`,
+  ];
+  return sentences[variantIndex % sentences.length];
+};
+
+const composeDriverSentence = ({ drivers }) => {
   const { name, direction } = findStrongestDriver(drivers);
   const effect = direction === 'up' ? 'draw support' : 'are under pressure';
-  return `${commodity.name} prices ${effect} from ${formatDriverPhrase(name)}.`;
+  return `Prices ${effect} from ${formatDriverPhrase(name)}.`;
 };
 
 const composeRangeSentence = (commodity, { bands }) => {
@@ -49,13 +68,13 @@ const composeRangeSentence = (commodity, { bands }) => {
   return `Our 80% range for ${formatDate(date)} is ${formatPrice(p10, commodity)} to ${formatPrice(p90, commodity)}.`;
 };
 
-const composeOverview = (commodity, forecast, news) => {
+const composeOverview = (commodity, forecast, news, variantIndex) => {
   const lastPrice = formatPriceWithUnit(forecast.lastPrice, commodity);
   const headlines = news
     .filter(item => item.commodityCodes.includes(commodity.code))
     .map(item => `- [${item.headline}](${item.url}). ${item.rationale}`);
   return [
-    `${composeLeadSentence(commodity, forecast)} The last price was **${lastPrice}** on ${formatDate(forecast.lastPriceDate)}. ${composeRangeSentence(commodity, forecast)}`,
+    `${composeLeadSentence(commodity, forecast, variantIndex)} ${composeDriverSentence(forecast)} The last price was **${lastPrice}** on ${formatDate(forecast.lastPriceDate)}. ${composeRangeSentence(commodity, forecast)}`,
     ...headlines,
   ].join('\n\n');
 };
@@ -71,8 +90,8 @@ const GENERAL_OVERVIEWS = [
 /** Generates the BriefingInput of the week in which the forecasts were published. */
 export const generateBriefing = (forecasts, publishedNews) => {
   const weekStart = getWeekStart(forecasts[0].asOf.slice(0, 10));
-  const variantIndex =
-    Math.floor(countDays('2000-01-03', weekStart) / 7) % GENERAL_EVENTS.length;
+  const weekIndex = countDays('2000-01-03', weekStart) / 7;
+  const variantIndex = weekIndex % GENERAL_EVENTS.length;
   const createKeyDate = ({ weekday, label }) => ({
     date: addDays(addWeeks(weekStart, 1), weekday - 1),
     label,
@@ -82,13 +101,18 @@ export const generateBriefing = (forecasts, publishedNews) => {
     overview: GENERAL_OVERVIEWS[variantIndex],
     dates: [createKeyDate({ weekday: 5, label: GENERAL_EVENTS[variantIndex] })],
     newsIds: publishedNews.map(({ id }) => id),
-    sections: forecasts.map(forecast => {
+    sections: forecasts.map((forecast, index) => {
       const commodity = SAMPLE_COMMODITIES.find(
         ({ code }) => code === forecast.commodityCode,
       );
       return {
         commodityCode: commodity.code,
-        overview: composeOverview(commodity, forecast, publishedNews),
+        overview: composeOverview(
+          commodity,
+          forecast,
+          publishedNews,
+          weekIndex + index,
+        ),
         forecastSummary: composeForecastSummary(commodity, forecast),
         dates: [createKeyDate(CATEGORY_EVENTS[commodity.category])],
       };
