@@ -30,7 +30,7 @@ test('an item that moves to the next page appears once', async () => {
   const app = await launchStore({ beforeLaunch: publishYearOfContent });
   const { news } = app.server.state;
   const expectedItems = news.slice(0, 39);
-  news.unshift(news.pop());
+  news.splice(25, 0, news.shift());
 
   const { data } = await app.fetchQuery('listNews', undefined, {
     direction: 'forward',
