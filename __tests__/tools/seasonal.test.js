@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '../../dev/testing/interactions';
 import {
+  getResult,
   launchTool,
   listRequestBodies,
   openTool,
@@ -149,6 +150,12 @@ describe('month strip', () => {
 
     expect(screen.getByTestId('month-detail')).not.toHaveTextContent(/\d/);
   });
+});
+
+it('dims the result while the slider shows other years', async () => {
+  await startSliderDrag('years-slider', 0);
+
+  expect(getResult()).toBeBusy();
 });
 
 it('offers the longest window if there is too little history', async () => {

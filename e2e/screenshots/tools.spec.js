@@ -1,8 +1,8 @@
 import { TEST_LOGINS } from '../../dev/testLogins.js';
-import { enableAirplaneMode, signIn } from '../support/app.js';
+import { enableAirplaneMode, pressButton, signIn } from '../support/app.js';
 import { createUser } from '../support/backend.js';
 import { expect, test } from '../support/fixtures.js';
-import { captureScreen } from '../support/screenshots.js';
+import { captureScreen, captureWithText } from '../support/screenshots.js';
 import {
   dragHorizontally,
   openTool,
@@ -15,11 +15,6 @@ const SHOCK_LABEL = 'Shock in percent';
 
 const captureResult = async (page, name) => {
   await waitForResult(page);
-  await captureScreen(page, name);
-};
-
-const captureState = async (page, name, title) => {
-  await expect(page.getByRole('heading', { name: title })).toBeVisible();
   await captureScreen(page, name);
 };
 
@@ -63,9 +58,9 @@ test('Reaction Lab without a result', async ({ page, stub }) => {
   stub.state.forecasts = [wheat];
   await signIn(page, TEST_LOGINS.everything);
   await openTool(page, 'Reaction Lab');
-  await captureState(page, 'reaction-no-driver', 'No driver to shock');
+  await captureWithText(page, 'reaction-no-driver', 'No driver to shock');
   await selectCommodity(page, 'Corn');
-  await captureState(page, 'reaction-no-forecast', 'No forecast yet');
+  await captureWithText(page, 'reaction-no-forecast', 'No forecast yet');
 });
 
 test('Seasonal Analysis results', async ({ page }) => {
@@ -83,7 +78,7 @@ test('Seasonal Analysis results', async ({ page }) => {
   await captureResult(page, 'seasonal-weak-pattern');
 
   await selectCommodity(page, 'Pork');
-  await page.getByRole('button', { name: 'Trend' }).click();
+  await pressButton(page, 'Trend');
   await page.getByRole('radio', { name: 'Prices' }).click();
   await dragHorizontally(page, 'seasonal-chart', 0.4);
   await captureResult(page, 'seasonal-prices');
@@ -98,11 +93,17 @@ test('Seasonal Analysis with incomplete history', async ({
   await captureResult(page, 'seasonal-mid-year');
   await selectCommodity(page, 'Rice');
   await captureResult(page, 'seasonal-short-history');
+  await selectCommodity(page, 'Milk powder');
+  await captureResult(page, 'seasonal-no-pattern');
   await selectCommodity(page, 'Oats');
   await scrollIntoView(page.getByTestId('seasonal-chart'), 'center');
   await captureResult(page, 'seasonal-no-overlay');
   await selectCommodity(page, 'Mozzarella');
-  await captureState(page, 'seasonal-too-little-history', 'Too little history');
+  await captureWithText(
+    page,
+    'seasonal-too-little-history',
+    'Too little history',
+  );
 });
 
 for (const [route, title] of [
@@ -119,16 +120,16 @@ for (const [route, title] of [
     await captureScreen(page, `${route}-loading`);
 
     await (await pendingRoute).fulfill({ status: 500 });
-    await captureState(page, `${route}-error`, 'Something went wrong');
+    await captureWithText(page, `${route}-error`, 'Something went wrong');
     await enableAirplaneMode(page);
-    await captureState(page, `${route}-offline`, 'You’re offline');
-    await page.getByRole('button', { name: 'How it works' }).click();
-    await captureState(page, `${route}-method`, 'How it works');
+    await captureWithText(page, `${route}-offline`, 'You’re offline');
+    await pressButton(page, 'How it works');
+    await captureWithText(page, `${route}-method`, 'How it works');
   });
 
   test(`${title} locked`, async ({ page }) => {
     await signIn(page, await createUser(TEST_LOGINS.wheatAndCocoa));
     await openTool(page, title);
-    await captureState(page, `${route}-locked`, 'Not included in your access.');
+    await captureWithText(page, `${route}-locked`, 'Contact your provider');
   });
 }

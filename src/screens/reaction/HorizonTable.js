@@ -5,6 +5,9 @@ import DataTable from '../../components/DataTable';
 import { formatNumber, formatPrice } from '../../format';
 import { spacing } from '../../theme';
 
+/** Four columns fill the card of a 320-point screen. */
+const MIN_COLUMN_WIDTH = 63.5;
+
 const HorizonTable = ({ horizons, decimals }) => {
   const { t } = useTranslation('reaction');
   return (
@@ -27,6 +30,7 @@ const HorizonTable = ({ horizons, decimals }) => {
           },
         ],
       }))}
+      minColumnWidth={MIN_COLUMN_WIDTH}
       style={styles.table}
     />
   );

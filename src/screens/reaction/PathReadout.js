@@ -10,6 +10,7 @@ import {
   formatPrice,
   formatPriceUnit,
 } from '../../format';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 
 const PathReadout = ({
@@ -19,8 +20,16 @@ const PathReadout = ({
 }) => {
   const { t } = useTranslation('reaction');
   const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
   const effect = pathEffects.find(item => item.date === date);
   const formatValue = value => formatPrice(value, commodity.priceDecimals);
+  const baselineParts = [
+    t('chart.baselineReadout', { price: formatValue(points.baseline?.value) }),
+    t('chart.bandReadout', {
+      low: formatValue(points.band?.low),
+      high: formatValue(points.band?.high),
+    }),
+  ];
 
   return (
     <View accessible testID="reaction-readout">
@@ -58,14 +67,10 @@ const PathReadout = ({
       <AppText
         variant="caption"
         color="textSecondary"
-        numberOfLines={1}
+        numberOfLines={isLargeText ? baselineParts.length : 1}
         adjustsFontSizeToFit
       >
-        {t('chart.baselineReadout', {
-          price: formatValue(points.baseline?.value),
-          low: formatValue(points.band?.low),
-          high: formatValue(points.band?.high),
-        })}
+        {baselineParts.join(isLargeText ? '\n' : ' · ')}
       </AppText>
     </View>
   );

@@ -9,7 +9,7 @@ import NoReactionView from './NoReactionView';
 import ReactionResult from './ReactionResult';
 import ShockControl from './ShockControl';
 import { useReaction } from './useReaction';
-import { useScrollToFocusedCard } from './useScrollToFocusedCard';
+import { useScrollToFocusedField } from './useScrollToFocusedField';
 import { useShockInput } from './useShockInput';
 
 const METHOD_ICONS = {
@@ -31,7 +31,7 @@ const ReactionLabScreen = () => {
   const shockInput = useShockInput(shockPct, value =>
     tool.updateInputs({ shockPct: value }),
   );
-  const { scrollViewProps, cardProps } = useScrollToFocusedCard();
+  const { scrollViewProps, getContainerProps } = useScrollToFocusedField();
 
   const controls = drivers.length > 0 && (
     <>
@@ -43,7 +43,11 @@ const ReactionLabScreen = () => {
         onChange={driver => tool.updateInputs({ driver })}
       />
       {driverName && (
-        <ShockControl input={shockInput} disabled={tool.isOffline} />
+        <ShockControl
+          input={shockInput}
+          disabled={tool.isOffline}
+          {...getContainerProps('shock')}
+        />
       )}
     </>
   );
@@ -63,7 +67,7 @@ const ReactionLabScreen = () => {
             tool={tool}
             query={query}
             shockInput={shockInput}
-            costCardProps={cardProps}
+            costCardProps={getContainerProps('volume')}
           />
         ) : (
           <NoReactionView

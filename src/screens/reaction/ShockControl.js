@@ -15,15 +15,20 @@ const MAX_INPUT_LENGTH = 8;
 const SIGN_BUTTON_INSET = 2;
 
 /** `input` is the result of `useShockInput`. */
-const ShockControl = ({ input, disabled }) => {
+const ShockControl = ({ input, disabled, onLayout, onFocusChange }) => {
   const { t } = useTranslation('reaction');
   const isNarrow = useIsNarrowLayout();
   const { min, max, value } = input.sliderProps;
   const scaleLabels = [formatShockPercent(min), '0', formatShockPercent(max)];
 
+  const handleBlur = () => {
+    onFocusChange(false);
+    input.inputProps.onBlur();
+  };
+
   return (
     <>
-      <View style={styles.control}>
+      <View onLayout={onLayout} style={styles.control}>
         <View style={isNarrow ? styles.fullWidth : styles.fill}>
           <Slider
             testID="shock-slider"
@@ -75,6 +80,9 @@ const ShockControl = ({ input, disabled }) => {
           style={isNarrow ? styles.fill : styles.field}
           inputStyle={styles.input}
           {...input.inputProps}
+          // In the regular layout the field is above the keyboard without scrolling.
+          onFocus={isNarrow ? () => onFocusChange(true) : undefined}
+          onBlur={handleBlur}
         />
       </View>
       <FieldError message={input.error} />
@@ -94,7 +102,7 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   fullWidth: { width: '100%' },
-  label: { minWidth: '35%' },
+  label: { minWidth: '25%' },
   scale: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
 import { formatNumber, getDirection } from '../../format';
-import { getToneColors, radii, spacing, useTheme } from '../../theme';
+import {
+  getToneColors,
+  maxFontScales,
+  radii,
+  spacing,
+  useTheme,
+} from '../../theme';
 import { getMonthName } from './monthName';
 
 /** The colour shows whether the price rose in more or fewer than half of the years. */
@@ -43,6 +49,7 @@ const MonthCell = ({
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={isSelected ? 'text' : 'textSecondary'}
         align="center"
+        maxFontSizeMultiplier={maxFontScales.header}
       >
         {name.slice(0, nameLength)}
       </AppText>

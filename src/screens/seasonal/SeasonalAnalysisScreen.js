@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useState } from 'react';
 
 import ResultSection from '../../components/tools/ResultSection';
 import ToolBody from '../../components/tools/ToolBody';
@@ -33,6 +34,8 @@ const SeasonalAnalysisScreen = () => {
     showsPrices = false,
     showsTrend = false,
   } = tool.inputs;
+  const [draggedYearCount, setDraggedYearCount] = useState(null);
+  const sliderYearCount = draggedYearCount ?? yearCount;
   const query = useComputeSeasonalQuery(
     tool.canRequest
       ? { commodityCode: tool.commodity.code, years: yearCount }
@@ -52,8 +55,9 @@ const SeasonalAnalysisScreen = () => {
         tool={tool}
         controls={
           <YearsControl
-            yearCount={yearCount}
+            yearCount={sliderYearCount}
             disabled={tool.isOffline}
+            onDrag={setDraggedYearCount}
             onChange={setYearCount}
           />
         }
@@ -67,7 +71,7 @@ const SeasonalAnalysisScreen = () => {
         ) : (
           <ToolQueryView query={query}>
             {({ result, commodity, isStale }) => (
-              <ResultSection isStale={isStale}>
+              <ResultSection isStale={isStale || sliderYearCount !== yearCount}>
                 <CurveCard
                   result={result}
                   commodity={commodity}

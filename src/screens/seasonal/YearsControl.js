@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -16,12 +15,10 @@ const LimitLabel = ({ children }) => (
   </AppText>
 );
 
-const YearsControl = ({ yearCount, disabled, onChange }) => {
+const YearsControl = ({ yearCount, ...sliderProps }) => {
   const { t } = useTranslation('seasonal');
   const { fontScale } = useWindowDimensions();
-  const [draggedCount, setDraggedCount] = useState(null);
-  const count = draggedCount ?? yearCount;
-  const valueText = t('years.value', { count });
+  const valueText = t('years.value', { count: yearCount });
 
   return (
     <View style={styles.control}>
@@ -29,14 +26,12 @@ const YearsControl = ({ yearCount, disabled, onChange }) => {
       <Slider
         testID="years-slider"
         label={t('years.label')}
-        value={count}
+        value={yearCount}
         valueText={valueText}
         min={MIN_YEAR_COUNT}
         max={MAX_YEAR_COUNT}
-        disabled={disabled}
-        onDrag={setDraggedCount}
-        onChange={onChange}
         style={styles.slider}
+        {...sliderProps}
       />
       <LimitLabel>{MAX_YEAR_COUNT}</LimitLabel>
       <AppText

@@ -29,7 +29,8 @@ export default {
     band: 'Baseline P25–P75',
     readout: 'With this shock, {{date}}',
     effect: '{{effect}} vs baseline',
-    baselineReadout: 'Baseline {{price}} · P25–P75 {{low}}–{{high}}',
+    baselineReadout: 'Baseline {{price}}',
+    bandReadout: 'P25–P75 {{low}}–{{high}}',
     summary:
       'With {{driver}} at {{shock}}, {{name}} is {{shifted}} {{unit}} on {{date}}, against a baseline of {{baseline}}.',
   },
@@ -40,7 +41,7 @@ export default {
     neutral: 'The {{name}} price does not respond to {{driver}}.',
     halfLife_one: '{{weeks}} week',
     halfLife_other: '{{weeks}} weeks',
-    fullEffect: 'A {{shock}} shock settles at {{effect}}',
+    fullEffect: 'A {{shock}} shock moves the price {{effect}} in the long run',
     noShock: 'With no shock, the path is the baseline',
   },
   horizonDate: 'On {{date}}',
@@ -80,7 +81,7 @@ export default {
     },
     cost: {
       title: 'Cost impact',
-      text: 'Your whole volume is priced on the horizon’s date, with and without the shock. Freight, premiums and hedges are not included. Prices are rounded first, so you can check each figure against the table.',
+      text: 'Your whole volume is priced on the horizon’s date, with and without the shock. Freight, premiums and hedges are not included. Costs use unrounded prices, so they can differ from the table’s difference times your volume.',
     },
   },
 };
