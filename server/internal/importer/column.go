@@ -17,7 +17,7 @@ import (
 
 const maxListedChoiceCount = 40
 
-var bracketedTextPattern = regexp.MustCompile(`\([^)]*\)|\[[^\]]*\]`)
+var bracketedTextPattern = regexp.MustCompile(`(?:\bin )?(?:\([^)]*\)|\[[^\]]*\])`)
 
 // column is a column of a sheet.
 type column struct {

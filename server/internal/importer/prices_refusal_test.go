@@ -34,6 +34,7 @@ func TestReadPrices_RefusalsNameTheCause(t *testing.T) {
 		"series on distinct dates":  {"product,date,price\nRye,2026-01-05,1\nOats,2026-01-06,1\n", "names several series: Rye, Oats"},
 		"another commodity":         {"commodity,date,price\nCorn,2026-01-05,1\n", "names Corn, but --commodity is WHEAT"},
 		"price above the header":    {"2027-01-04,1\n" + header + cleanRows, "starts a second table"},
+		"second unnamed table":      {",wheat\n2026-01-05,1\n\n,corn\n2026-01-12,1\n", "starts a second table"},
 		"second table":              {"date,wheat\n2026-01-05,1\n\ndate,corn\n2026-01-12,1\n", "starts a second table"},
 		"unquoted decimal comma":    {header + "2026-01-05,72,01\n", "row 2: has more fields than the header"},
 		"unquoted thousands":        {"date,price,note\n2026-01-05,2,392.00,\n", "row 2: has more fields than the header"},

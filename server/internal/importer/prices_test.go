@@ -108,7 +108,7 @@ func TestReadPrices_MonthlyStatistics(t *testing.T) {
 			"freq,geo\\TIME_PERIOD\t2026-10 \t2026-11 \t2026-12 \nM,DE\t: \t215.5 \t218 p\nM,FR\t1\t2\t3\n",
 			importer.PriceOptions{ValueColumn: "M,DE"},
 		},
-		"year and month names": {content: "Erzeugerpreise;;\n;;Weizen\n2026;November;215,5\n;Dezember;218\n;Jahresdurchschnitt;216\n" +
+		"year and month names": {content: "Erzeugerpreise;;\n;;Weizen;Veränderung\n;;EUR/t;in (%)\n2026;November;215,5;+0,4\n;Dezember;218\n;Jahresdurchschnitt;216\n" +
 			"2027;Januar;...\n__________\n© Amt, 2027\nStand: 04.01.2027\n"},
 		"year and month numbers": {content: "Year,Month,Wheat\n2026,11,215.5\n2026,12,218\n"},
 		"year, month and day":    {content: "Year,Month,Day,Wheat\n2026,11,1,215.5\n2026,12,1,218\n"},
