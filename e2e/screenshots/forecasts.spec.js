@@ -1,6 +1,6 @@
 import { createLatestForecasts } from '../../dev/stub-server/fixtures/forecasts.js';
 import { TEST_LOGINS } from '../../dev/testLogins.js';
-import { enableAirplaneMode, signIn } from '../support/app.js';
+import { enableAirplaneMode, pressButton, signIn } from '../support/app.js';
 import { createUser } from '../support/backend.js';
 import { expect, test } from '../support/fixtures.js';
 import {
@@ -9,19 +9,9 @@ import {
   saveBudget,
   scrollToHeading,
 } from '../support/forecasts.js';
-import { captureScreen } from '../support/screenshots.js';
+import { captureScreen, captureWithText } from '../support/screenshots.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-
-const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
-
-const captureWithText = async (page, name, text) => {
-  await expect(
-    page.getByText(text).filter({ visible: true }).first(),
-  ).toBeVisible();
-  await captureScreen(page, name);
-};
 
 const openLink = (page, url) =>
   page.evaluate(link => window.sheafServices.linking.emitUrl(link), url);
@@ -33,7 +23,9 @@ test('forecast list', async ({ page }) => {
     await pressButton(page, 'Add to favourites');
     await pressButton(page, 'Back');
   }
-  await pressButton(page, 'All');
+  await page.getByTestId('forecast-list').evaluate(list => {
+    list.scrollTop = 0;
+  });
   await captureWithText(page, 'forecast-list', 'Favourites');
 
   await pressButton(page, 'Dairy');

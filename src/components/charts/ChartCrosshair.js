@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { formatDate } from '../../format';
@@ -40,12 +40,20 @@ const ChartCrosshair = ({
   children,
 }) => {
   const { haptics } = useServices();
+  // Preserves the selection when the series, size or theme changes.
+  const selectedDateRef = useRef();
   const store = useMemo(
     () =>
       createCrosshairStore({
         snapPoints,
         defaultDate,
-        onSelect: () => haptics.trigger('selection'),
+        initialDate: selectedDateRef.current,
+        onChange: date => {
+          selectedDateRef.current = date;
+          if (date) {
+            haptics.trigger('selection');
+          }
+        },
       }),
     [snapPoints, defaultDate, haptics],
   );

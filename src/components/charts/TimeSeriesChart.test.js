@@ -136,6 +136,18 @@ describe('crosshair', () => {
     expect(getReadout()).toHaveTextContent(/^29 Mar/);
   });
 
+  it('keeps the selected date when the series change', async () => {
+    const { rerender } = await renderChart();
+    tapChart(20);
+    rerender(
+      <TimeSeriesChart
+        lines={[createLine('Oats', [150, 160])]}
+        summary="Oats rose."
+      />,
+    );
+    expect(getReadout()).toHaveTextContent('8 Mar 2026Oats150.00');
+  });
+
   it('passes the points of defaultDate to renderReadout', async () => {
     await renderChart({
       defaultDate: DATES[1],

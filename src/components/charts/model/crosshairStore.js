@@ -3,14 +3,19 @@ import { findNearestIndex } from './snapPoints';
 
 /**
  * Holds a chart's selected snap point outside React, so that a drag re-renders
- * only the subscribers whose output changes. `onSelect` is called once for each
- * newly selected point.
+ * only the subscribers whose output changes. `onChange` receives each newly
+ * selected date, or `undefined` when the selection is cleared.
  */
-export const createCrosshairStore = ({ snapPoints, defaultDate, onSelect }) => {
+export const createCrosshairStore = ({
+  snapPoints,
+  defaultDate,
+  initialDate,
+  onChange,
+}) => {
   const { subscribe, emit } = createEmitter();
   const defaultPoint =
     snapPoints.find(({ date }) => date === defaultDate) ?? snapPoints.at(-1);
-  let selectedPoint;
+  let selectedPoint = snapPoints.find(({ date }) => date === initialDate);
 
   const selectPoint = snapPoint => {
     if (snapPoint === selectedPoint) {
@@ -18,9 +23,7 @@ export const createCrosshairStore = ({ snapPoints, defaultDate, onSelect }) => {
     }
     selectedPoint = snapPoint;
     emit();
-    if (snapPoint) {
-      onSelect();
-    }
+    onChange(snapPoint?.date);
   };
   const getReadoutPoint = () => selectedPoint ?? defaultPoint;
   const selectAt = x =>
