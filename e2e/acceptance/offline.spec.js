@@ -6,8 +6,11 @@ import { expect, test } from '../support/fixtures.js';
 
 const getForecastRows = page => page.getByTestId('forecast-row');
 
+/** Inactive tabs stay in the document, behind the active one. */
 const getBanner = page =>
-  page.getByText(/^Offline – data as of .+\.$/).filter({ visible: true });
+  page
+    .getByText(/^Offline – data as of .+\.$/)
+    .and(page.locator(':not([aria-hidden="true"] *)'));
 
 const listStoredKeys = (page, serviceName) =>
   page.evaluate(name => window.sheafServices[name].getAllKeys(), serviceName);

@@ -28,7 +28,11 @@ const ForecastCard = ({ section, switcher }) => {
       {forecast && (
         <View style={styles.change}>
           <ChangePill value={forecast.pathChangePct} />
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            style={styles.caption}
+          >
             {t('detail.forecastCaption', {
               date: formatRecentDate(forecast.asOfDate),
             })}
@@ -66,6 +70,7 @@ export default ForecastCard;
 
 const styles = StyleSheet.create({
   cardWithLink: { paddingBottom: spacing.xs },
+  caption: { flexShrink: 1 },
   spaced: { marginBottom: spacing.md },
   change: {
     flexDirection: 'row',
