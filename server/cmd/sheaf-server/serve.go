@@ -8,7 +8,6 @@ import (
 	"net"
 	"net/http"
 	"os"
-	"runtime/debug"
 	"time"
 
 	"github.com/spf13/cobra"
@@ -32,9 +31,6 @@ const (
 	maxHeaderBytes    = 32 << 10
 )
 
-// defaultGCPercent replaces Go's 100, which doubles the memory of every open stream.
-const defaultGCPercent = 30
-
 func newServeCommand(environment map[string]string) *cobra.Command {
 	return &cobra.Command{
 		Use:   "serve",
@@ -52,9 +48,10 @@ Optional environment variables:
 				return err
 			}
 			if environment["GOGC"] == "" {
-				debug.SetGCPercent(defaultGCPercent)
+				go limitHeapGrowth(command.Context())
 			}
 			logger := slog.New(slog.NewJSONHandler(command.ErrOrStderr(), nil))
+			slog.SetDefault(logger)
 			jobs.RedirectRedisLog(logger)
 			return withDatabase(settings.Database, func(db *gorm.DB) error {
 				return runServer(command.Context(), settings, db, logger)
@@ -77,7 +74,6 @@ func runServer(ctx context.Context, settings config.Server, db *gorm.DB, logger 
 	services, err := httpapi.NewServices(db, time.Now, httpapi.Settings{
 		Account:        account.Settings{Secret: []byte(settings.JWTSecret), PrivacyEmail: settings.PrivacyEmail},
 		MediaDirectory: settings.MediaDirectory,
-		Logger:         logger,
 	})
 	if err != nil {
 		return err
