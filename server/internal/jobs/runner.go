@@ -6,6 +6,7 @@ package jobs
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"sync"
@@ -16,6 +17,7 @@ import (
 
 	"sheaf/server/internal/account"
 	"sheaf/server/internal/mail"
+	"sheaf/server/internal/notification"
 )
 
 const (
@@ -33,6 +35,7 @@ type Runner struct {
 	// DatabaseIdentity selects the queue, so that databases can share one Redis.
 	DatabaseIdentity string
 	Accounts         *account.Service
+	Notifications    *notification.Service
 	Outbox           *mail.Outbox
 	MailSender       mail.Sender
 	Logger           *slog.Logger
@@ -63,9 +66,13 @@ func (r Runner) Run(ctx context.Context) error {
 	enqueueMail := func(ctx context.Context) error { return r.enqueueDueMail(ctx, client) }
 	var group sync.WaitGroup
 	group.Go(func() { r.runPeriodically(ctx, "enqueue mail", outboxPollInterval, enqueueMail) })
-	group.Go(func() { r.runPeriodically(ctx, "cleanup", cleanupInterval, r.Accounts.DeleteExpiredRecords) })
+	group.Go(func() { r.runPeriodically(ctx, "cleanup", cleanupInterval, r.deleteExpiredRecords) })
 	group.Wait()
 	return nil
+}
+
+func (r Runner) deleteExpiredRecords(ctx context.Context) error {
+	return errors.Join(r.Accounts.DeleteExpiredRecords(ctx), r.Notifications.DeleteExpiredNotifications(ctx))
 }
 
 // FormatQueueName returns the name of the asynq queue of a database.

@@ -20,6 +20,7 @@ import (
 	"sheaf/server/internal/logtest"
 	"sheaf/server/internal/mail"
 	"sheaf/server/internal/mail/mailtest"
+	"sheaf/server/internal/notification"
 	"sheaf/server/internal/oapi"
 	"sheaf/server/internal/tcptest"
 )
@@ -48,6 +49,7 @@ func newFixture(t *testing.T) *fixture {
 		Redis:            *redisOptions,
 		DatabaseIdentity: f.queue.DatabaseIdentity,
 		Accounts:         accounts,
+		Notifications:    notification.NewService(db, time.Now),
 		Outbox:           outbox,
 		MailSender:       mailtest.NewSender(t, f.smtp.Address),
 		Logger:           slog.New(slog.NewTextHandler(f.logs, nil)),
@@ -170,4 +172,13 @@ func TestRunnerDeletesExpiredThrottleEvents(t *testing.T) {
 	f.startRunner()
 
 	f.waitUntilTableIsEmpty("throttle_events")
+}
+
+func TestRunnerDeletesExpiredNotifications(t *testing.T) {
+	f := newFixture(t)
+	require.NoError(t, f.db.Exec(`INSERT INTO notifications (kind, created_at) VALUES ('forecast', now() - interval '1 year')`).Error)
+
+	f.startRunner()
+
+	f.waitUntilTableIsEmpty("notifications")
 }
