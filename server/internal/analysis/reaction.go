@@ -13,8 +13,8 @@ type Shock struct {
 	HalfLifeWeeks float64
 }
 
-// Effect is the result of a Shock on one date. Difference and DifferencePct
-// follow from the rounded Baseline and Shifted.
+// Effect is the result of a Shock on one date. Difference follows from the
+// rounded Baseline and Shifted, and DifferencePct from the unrounded prices.
 type Effect struct {
 	Baseline      float64
 	Shifted       float64
@@ -32,18 +32,13 @@ func (s Shock) ShiftPrice(baseline float64, elapsedDays int) float64 {
 // ComputeEffect returns the effect on baseline after elapsedDays, with prices
 // rounded to decimalCount decimals.
 func (s Shock) ComputeEffect(baseline float64, elapsedDays, decimalCount int) Effect {
-	effect := Effect{
-		Baseline: Round(baseline, decimalCount),
-		Shifted:  Round(s.ShiftPrice(baseline, elapsedDays), decimalCount),
+	shifted := s.ShiftPrice(baseline, elapsedDays)
+	return Effect{
+		Baseline:      Round(baseline, decimalCount),
+		Shifted:       Round(shifted, decimalCount),
+		Difference:    ComputeDifference(baseline, shifted, decimalCount),
+		DifferencePct: ComputeChangePct(baseline, shifted),
 	}
-	effect.Difference = ComputeDifference(effect.Baseline, effect.Shifted, decimalCount)
-	if effect.Baseline == 0 {
-		// decimalCount is too small for this price, so only the exact ratio is defined.
-		effect.DifferencePct = ComputeChangePct(1, s.ShiftPrice(1, elapsedDays))
-	} else {
-		effect.DifferencePct = ComputeChangePct(effect.Baseline, effect.Shifted)
-	}
-	return effect
 }
 
 // ComputeFullEffectPct returns the price change that the shock converges to.

@@ -52,10 +52,10 @@ func TestReaction_ComputesCostInEachPriceUnit(t *testing.T) {
 		priceUnit, volumeUnit oapi.Unit
 		expected              oapi.CostImpact
 	}{
-		{"t", "t", oapi.CostImpact{Baseline: 10_000, Shifted: 10_467, Difference: 467}},
-		{"100kg", "t", oapi.CostImpact{Baseline: 100_000, Shifted: 104_665, Difference: 4_665}},
-		{"kg", "t", oapi.CostImpact{Baseline: 10_000_000, Shifted: 10_466_500, Difference: 466_500}},
-		{"bu", "bu", oapi.CostImpact{Baseline: 10_000, Shifted: 10_467, Difference: 467}},
+		{"t", "t", oapi.CostImpact{Baseline: 10_000, Shifted: 10_466, Difference: 466}},
+		{"100kg", "t", oapi.CostImpact{Baseline: 100_000, Shifted: 104_664, Difference: 4_664}},
+		{"kg", "t", oapi.CostImpact{Baseline: 10_000_000, Shifted: 10_466_351, Difference: 466_351}},
+		{"bu", "bu", oapi.CostImpact{Baseline: 10_000, Shifted: 10_466, Difference: 466}},
 	}
 	for _, test := range tests {
 		t.Run(string(test.priceUnit), func(t *testing.T) {
@@ -72,6 +72,22 @@ func TestReaction_ComputesCostInEachPriceUnit(t *testing.T) {
 			assert.Equal(t, &test.expected, result.Horizons[0].Cost)
 		})
 	}
+}
+
+func TestReaction_CostIncludesEffectBelowPriceDecimals(t *testing.T) {
+	f := newMarketFixture(t)
+	f.putWheatUnit("kg", "EUR").RequireStatus(http.StatusOK)
+	input, date := newWheatForecast(0, 200), marketToday.AddWeeks(4)
+	input.Unit, input.LastPrice, input.Horizons = "kg", 1.5, []int{4}
+	input.Path = []oapi.PathPoint{{Date: date, P50: 1.5}}
+	input.Bands = []oapi.BandPoint{{Date: date, P10: 1.3, P25: 1.4, P75: 1.6, P90: 1.7}}
+	f.publishForecast(input)
+	request := oapi.ReactionRequest{CommodityCode: "WHEAT", Driver: "Energy costs", ShockPct: 1, Volume: new(1000.0)}
+
+	result := apitest.Decode[oapi.ReactionResult](f.client.Post("/reaction", request))
+
+	// 1.50 × 1.01^0.25 is 1.503736, which the table shows as 1.50.
+	assert.Equal(t, &oapi.CostImpact{Baseline: 1_500_000, Shifted: 1_503_736, Difference: 3_736}, result.Horizons[0].Cost)
 }
 
 func TestReaction_RejectsShockOutOfRange(t *testing.T) {

@@ -95,8 +95,10 @@ func (m reactionModel) computeHorizon(shock analysis.Shock, point oapi.HorizonPo
 		DifferencePct: effect.DifferencePct,
 	}
 	if volume != nil {
-		baselineCost := analysis.ComputeCost(effect.Baseline, m.commodity.Unit, *volume)
-		shiftedCost := analysis.ComputeCost(effect.Shifted, m.commodity.Unit, *volume)
+		// The volume would multiply the rounding error of the prices in effect.
+		shiftedPrice := shock.ShiftPrice(point.P50, point.Date.DaysSince(m.forecast.AsOfDate))
+		baselineCost := analysis.ComputeCost(point.P50, m.commodity.Unit, *volume)
+		shiftedCost := analysis.ComputeCost(shiftedPrice, m.commodity.Unit, *volume)
 		horizon.Cost = &oapi.CostImpact{Baseline: baselineCost, Shifted: shiftedCost, Difference: shiftedCost - baselineCost}
 	}
 	return horizon
