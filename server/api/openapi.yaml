@@ -10,6 +10,8 @@ info:
 
     A body that cannot be parsed, has a wrong type or lacks a required field is
     400 `invalid_request`. A value that breaks a rule is 422 `validation_failed`.
+    An optional field that is null counts as absent, and an unknown field is
+    ignored. A provider write with an unknown query parameter is 400.
 security:
   - accessToken: []
 
@@ -509,16 +511,15 @@ paths:
     delete:
       operationId: deletePrices
       summary: Deletes the prices from `from` to `to`, both included.
+      description: One of the two may be omitted. A request with neither is 400.
       tags: [provider]
       security: [{ apiKey: [] }]
       parameters:
         - name: from
           in: query
-          required: true
           schema: { $ref: '#/components/schemas/Date' }
         - name: to
           in: query
-          required: true
           schema: { $ref: '#/components/schemas/Date' }
         - $ref: '#/components/parameters/DryRunQuery'
       responses:
@@ -634,6 +635,7 @@ paths:
     put:
       operationId: uploadBriefingPdf
       summary: Stores the provider's own PDF, for readers entitled to all of the sections.
+      description: A part that has a file name may have any form name.
       tags: [provider]
       security: [{ apiKey: [] }]
       parameters:
@@ -1310,7 +1312,7 @@ components:
         differencePct: { type: number, format: double }
         cost: { $ref: '#/components/schemas/CostImpact' }
     CostImpact:
-      description: The cost of the requested `volume`, in the commodity's currency.
+      description: The cost of the requested `volume` at the unrounded prices, in the commodity's currency.
       type: object
       required: [baseline, shifted, difference]
       properties:
@@ -1318,7 +1320,7 @@ components:
         shifted: { type: number, format: double }
         difference: { type: number, format: double }
     PathEffect:
-      description: The shifted price against the baseline, rounded as in `ReactionHorizon`.
+      description: The change from the baseline to the shifted price, both unrounded.
       type: object
       required: [date, differencePct]
       properties:
@@ -1698,7 +1700,6 @@ components:
       properties:
         items:
           type: array
-          minItems: 1
           items: { $ref: '#/components/schemas/NewsItemInput' }
 
     AskRequest:

@@ -109,7 +109,7 @@ func formatSkippedRows(skipped importer.SkippedRows) string {
 func (a *application) newPricesDeleteCommand() *cobra.Command {
 	var code string
 	var isConfirmed bool
-	params := oapi.DeletePricesParams{DryRun: &a.isDryRun}
+	params := oapi.DeletePricesParams{From: new(oapi.Date), To: new(oapi.Date), DryRun: &a.isDryRun}
 	command := &cobra.Command{
 		Use:     "delete",
 		Short:   "Delete the prices of a date range",
@@ -129,8 +129,8 @@ func (a *application) newPricesDeleteCommand() *cobra.Command {
 		}),
 	}
 	addCommodityFlag(command, &code)
-	addDateFlag(command, &params.From, "from", "first date to delete")
-	addDateFlag(command, &params.To, "to", "last date to delete")
+	addDateFlag(command, params.From, "from", "first date to delete")
+	addDateFlag(command, params.To, "to", "last date to delete")
 	markFlagsRequired(command, "commodity", "from", "to")
 	addYesFlag(command, &isConfirmed)
 	a.addDryRunFlag(command)

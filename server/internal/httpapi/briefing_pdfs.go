@@ -16,8 +16,6 @@ import (
 	"sheaf/server/internal/oapi/ginserver"
 )
 
-const uploadPartName = "file"
-
 func (h *handler) GetBriefingPdf(ctx context.Context, request ginserver.GetBriefingPdfRequestObject) (ginserver.GetBriefingPdfResponseObject, error) {
 	path, err := h.Briefings.GetPDFPath(ctx, getPrincipal(ctx), request.ID)
 	return pdfFileResponse{getGinContext(ctx), path}, err
@@ -36,23 +34,24 @@ func (h *handler) PreviewBriefing(ctx context.Context, request ginserver.Preview
 }
 
 func (h *handler) UploadBriefingPdf(ctx context.Context, request ginserver.UploadBriefingPdfRequestObject) (ginserver.UploadBriefingPdfResponseObject, error) {
-	data, err := readPart(request.Body, uploadPartName)
+	data, err := readFilePart(request.Body)
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
 		return nil, err
 	}
 	if err != nil {
-		return nil, apperror.New(oapi.ErrorCodeInvalidRequest, "the multipart body has no complete part named %q", uploadPartName)
+		return nil, apperror.New(oapi.ErrorCodeInvalidRequest, "the multipart body has no complete file part")
 	}
 	return ginserver.UploadBriefingPdf204Response{}, h.Briefings.UploadPDF(ctx, request.ID, data, isDryRun(request.Params.DryRun))
 }
 
-func readPart(reader *multipart.Reader, partName string) ([]byte, error) {
+// readFilePart returns the first part that has a file name or the form name "file".
+func readFilePart(reader *multipart.Reader) ([]byte, error) {
 	for {
 		part, err := reader.NextPart()
 		if err != nil {
 			return nil, err
 		}
-		if part.FormName() == partName {
+		if part.FileName() != "" || part.FormName() == "file" {
 			return io.ReadAll(part)
 		}
 	}

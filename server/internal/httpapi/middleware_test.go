@@ -35,13 +35,13 @@ func TestProviderBodyOf20MBIsAccepted(t *testing.T) {
 	t.Parallel()
 	body := padBody(formatPriceBatchJSON(`{"date": "2026-03-02", "value": 200}`), 20<<20)
 
-	apitest.NewServer(t).Provider.Post(validatedPricesPath, body).RequireStatus(http.StatusOK)
+	apitest.NewServer(t).Provider.Post(wheatPricesPath, body).RequireStatus(http.StatusOK)
 }
 
 func TestOversizedContentLengthIsRefusedBeforeBodyIsSent(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	request, err := http.NewRequest(http.MethodPost, server.URL+validatedPricesPath, iotest.ErrReader(errors.New("the body was read")))
+	request, err := http.NewRequest(http.MethodPost, server.URL+wheatPricesPath, iotest.ErrReader(errors.New("the body was read")))
 	require.NoError(t, err)
 	request.ContentLength = 20<<20 + 1
 	request.Header = http.Header{"Authorization": {"Bearer " + server.Provider.Token}, "Expect": {"100-continue"}}

@@ -64,6 +64,14 @@ func TestPublishNews_DryRunStoresNothing(t *testing.T) {
 	assert.Empty(t, listNewsHeadlines(server.Provider, "/provider/news"))
 }
 
+func TestPublishNews_AcceptsEmptyBatch(t *testing.T) {
+	t.Parallel()
+
+	response := apitest.NewServer(t).Provider.Post("/provider/news", `{"items": []}`)
+
+	assert.Empty(t, apitest.Decode[oapi.NewsList](response).Items)
+}
+
 func TestWithdrawNewsItem_IsIdempotent(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

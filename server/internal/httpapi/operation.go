@@ -26,11 +26,10 @@ type operation struct {
 	parameters     openapi3.Parameters
 	// bodySchema is nil unless the request has a JSON body.
 	bodySchema *openapi3.Schema
+	// isProviderWrite marks a provider route whose method is not GET.
+	isProviderWrite bool
 	// isSubscription marks an event stream that has no end of its own.
 	isSubscription bool
-	// isCompressible marks a JSON response, except one with an ETag: its handler
-	// caches the body and encodes it itself.
-	isCompressible bool
 }
 
 type routeKey struct{ method, ginPath string }
@@ -65,6 +64,8 @@ func newOperation(contract *openapi3.T, pathItem *openapi3.PathItem, method stri
 			result.securityScheme = scheme
 		}
 	}
+	result.isProviderWrite = result.securityScheme == apiKeyScheme && method != http.MethodGet
+
 	if definition.RequestBody != nil {
 		if mediaType := definition.RequestBody.Value.Content[gin.MIMEJSON]; mediaType != nil {
 			result.bodySchema = mediaType.Schema.Value
@@ -72,7 +73,6 @@ func newOperation(contract *openapi3.T, pathItem *openapi3.PathItem, method stri
 	}
 	if success := definition.Responses.Status(http.StatusOK); success != nil {
 		result.isSubscription = method == http.MethodGet && success.Value.Content["text/event-stream"] != nil
-		result.isCompressible = success.Value.Content[gin.MIMEJSON] != nil && success.Value.Headers["ETag"] == nil
 	}
 	return result
 }

@@ -142,6 +142,26 @@ func TestDeletePrices(t *testing.T) {
 	})
 }
 
+func TestDeletePrices_AbsentBoundIsOpen(t *testing.T) {
+	for query, expectedPrice := range map[string]oapi.PricePoint{
+		"?from=2026-03-29": newPricePoint(-2, 200),
+		"?to=2026-03-29":   newPricePoint(0, 200),
+	} {
+		f := newMarketFixture(t)
+		f.publishPrices(newPricePoint(-2, 200), newPricePoint(-1, 200), newPricePoint(0, 200))
+
+		f.Provider.Delete(wheatPricesPath + query).RequireStatus(http.StatusOK)
+
+		assert.Equal(t, []oapi.PricePoint{expectedPrice}, f.listPrices(), query)
+	}
+}
+
+func TestDeletePrices_RequiresOneBound(t *testing.T) {
+	response := newMarketFixture(t).Provider.Delete(wheatPricesPath)
+
+	assert.Contains(t, requireInvalidRequest(response).Message, "from or to is required")
+}
+
 func TestPriceRoutes_RejectUnknownCommodity(t *testing.T) {
 	provider := newMarketFixture(t).Provider
 	const path = "/provider/commodities/BARLEY/prices"

@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"log/slog"
 	"time"
 
 	"gorm.io/gorm"
@@ -20,7 +19,6 @@ import (
 type Settings struct {
 	Account        account.Settings
 	MediaDirectory string
-	Logger         *slog.Logger
 }
 
 // Services holds the domain services of one server process.

@@ -7,6 +7,7 @@ import (
 	"io"
 	"net/http"
 	"net/url"
+	"slices"
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -39,7 +40,7 @@ func validateRequest(c *gin.Context) error {
 	if err := validatePath(c, operation.parameters); err != nil {
 		return err
 	}
-	if err := validateQuery(c.Request, operation.parameters); err != nil {
+	if err := validateQuery(c.Request, operation); err != nil {
 		return err
 	}
 	if operation.bodySchema == nil {
@@ -60,14 +61,18 @@ func validatePath(c *gin.Context, parameters openapi3.Parameters) error {
 
 // validateQuery also removes the empty values that the contract allows: they
 // mean absent. A bare "?dryRun" is therefore an error, not a real write.
-func validateQuery(request *http.Request, parameters openapi3.Parameters) error {
+func validateQuery(request *http.Request, operation *operation) error {
 	query, err := url.ParseQuery(request.URL.RawQuery)
 	if err != nil {
 		return apperror.New(oapi.ErrorCodeInvalidRequest, "the query string cannot be parsed: %v", err)
 	}
 	var violations contractViolations
+	if operation.isProviderWrite {
+		// Ignoring a misspelled or unsupported dryRun would perform the write.
+		violations.addUnknownParameters(query, operation.parameters)
+	}
 	input := &openapi3filter.RequestValidationInput{Request: request, QueryParams: query}
-	for _, reference := range parameters {
+	for _, reference := range operation.parameters {
 		parameter := reference.Value
 		if parameter.In != openapi3.ParameterInQuery {
 			continue
@@ -102,6 +107,7 @@ func validateBody(request *http.Request, schema *openapi3.Schema) error {
 	if err := json.Unmarshal(data, &value); err != nil {
 		return newJSONError(err)
 	}
+	deleteOptionalNulls(schema, value)
 
 	options := []openapi3.SchemaValidationOption{uuidFormat}
 	if len(data) <= maxMultiErrorBodyBytes {
@@ -115,6 +121,25 @@ func validateBody(request *http.Request, schema *openapi3.Schema) error {
 	}
 	request.Body = validatedBody{ReadCloser: io.NopCloser(bytes.NewReader(data)), value: value}
 	return violations.toError()
+}
+
+// deleteOptionalNulls makes an optional member that is null equivalent to an
+// absent one, since many serializers write null for an unset field.
+func deleteOptionalNulls(schema *openapi3.Schema, value any) {
+	if items, isArray := value.([]any); isArray && schema.Items != nil {
+		for _, item := range items {
+			deleteOptionalNulls(schema.Items.Value, item)
+		}
+	}
+	if members, isObject := value.(map[string]any); isObject {
+		for name, property := range schema.Properties {
+			if members[name] != nil {
+				deleteOptionalNulls(property.Value, members[name])
+			} else if !slices.Contains(schema.Required, name) {
+				delete(members, name)
+			}
+		}
+	}
 }
 
 func newJSONError(err error) error {

@@ -13,8 +13,6 @@ import (
 	"sheaf/server/internal/oapi"
 )
 
-const validatedPricesPath = "/provider/commodities/WHEAT/prices"
-
 func formatPriceBatchJSON(prices string) string {
 	return `{"unit": "t", "currency": "EUR", "prices": [` + prices + `]}`
 }
@@ -40,7 +38,7 @@ func TestMalformedBodyIsInvalidRequest(t *testing.T) {
 		{formatPriceBatchJSON(`{"date": "2026-03-02", "value": "1"}`), `prices[0].value: value must be a number, got "1"`},
 		{formatPriceBatchJSON(`{"date": "2026-02-30", "value": 1}`), `prices[0].date: value must be a date in the format YYYY-MM-DD, got "2026-02-30"`},
 	} {
-		assert.Contains(t, requireInvalidRequest(server.Provider.Post(validatedPricesPath, testCase.body)).Message, testCase.expectedMessage)
+		assert.Contains(t, requireInvalidRequest(server.Provider.Post(wheatPricesPath, testCase.body)).Message, testCase.expectedMessage)
 	}
 }
 
@@ -73,7 +71,7 @@ func TestErrorDetailsAreBounded(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	for invalidItemCount, expectedDetailCount := range map[int]int{1_000: apperror.MaxDetailCount, 300_000: 1} {
-		response := server.Provider.Post(validatedPricesPath, formatPriceBatchJSON(strings.Repeat("1,", invalidItemCount)+"1"))
+		response := server.Provider.Post(wheatPricesPath, formatPriceBatchJSON(strings.Repeat("1,", invalidItemCount)+"1"))
 
 		assert.Len(t, *requireInvalidRequest(response).Details, expectedDetailCount)
 	}
@@ -117,6 +115,51 @@ func TestIntegerMayHaveZeroFraction(t *testing.T) {
 	assert.Equal(t, 2, apitest.Decode[oapi.Commodity](response).PriceDecimals)
 }
 
+func TestNullOptionalFieldsMeanAbsent(t *testing.T) {
+	t.Parallel()
+	f := newMarketFixture(t)
+
+	f.Provider.Post(providerForecastsPath, `{"allowOutliers": null, "forecasts": [{
+		"commodityCode": "WHEAT", "unit": "t", "currency": "EUR", "asOf": "2026-03-27T08:00:00Z", "lastPrice": 200,
+		"lastPriceDate": null, "history": null, "analystNote": null, "horizons": [4],
+		"path": [{"date": "2026-04-24", "p50": 200}],
+		"bands": [{"date": "2026-04-24", "p10": 180, "p25": 190, "p75": 215, "p90": 230}],
+		"drivers": [{"name": "Stocks", "direction": "up", "contribution": 0.2, "elasticity": null, "halfLifeWeeks": null}]
+	}]}`).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []oapi.Driver{{Name: "Stocks", Direction: oapi.DirectionUp, Contribution: 0.2}}, f.getLatestForecast().Drivers)
+}
+
+func TestNullInPatchKeepsStoredValue(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	user := server.CreateUser("WHEAT")
+
+	response := server.Provider.Patch(formatUserPath(user.ID), `{"entitlements": null, "company": null}`)
+
+	assert.Equal(t, user, apitest.Decode[oapi.User](response))
+}
+
+func TestUnsupportedDryRunDoesNotErase(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	client := server.SignInNewUser("WHEAT")
+
+	response := server.Provider.Delete(formatUserPath(client.User.ID) + "?dryRun=true")
+
+	assert.Equal(t, "dryRun: is not a parameter of this route", requireInvalidRequest(response).Message)
+	client.Get("/me").RequireStatus(http.StatusOK)
+}
+
+func TestMisspelledDryRunDoesNotPublish(t *testing.T) {
+	t.Parallel()
+	f := newMarketFixture(t)
+
+	requireInvalidRequest(f.Provider.Post(wheatPricesPath+"?dryrun=true", formatPriceBatchJSON(`{"date": "2026-03-02", "value": 200}`)))
+
+	assert.Empty(t, f.listPrices())
+}
+
 func TestEmptyQueryValuesMeanAbsent(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewServer(t).SignInNewUser("WHEAT")
@@ -129,14 +172,14 @@ func TestMalformedQueryIsInvalidRequest(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	for query, expectedMessage := range map[string]string{
-		"from=2026-03-02&to=":                                    "to: is required",
+		"from=2026-03-02&to=":                                    "to: requires a value",
 		"from=2.3.2026&to=2026-03-02":                            `from: value must be a date in the format YYYY-MM-DD, got "2.3.2026"`,
 		"from=2026-03-02&to=2026-03-02&dryRun=maybe":             `dryRun: value must be of type boolean, got "maybe"`,
-		"from=2026-03-02&to=2026-03-02&dryRun":                   `dryRun: value must be of type boolean, got ""`,
+		"from=2026-03-02&to=2026-03-02&dryRun":                   "dryRun: requires a value",
 		"from=2026-03-02&to=2026-03-02&dryRun=false&dryRun=true": "dryRun: must occur once, got 2 values",
 		"from=%zz": "the query string cannot be parsed",
 	} {
-		assert.Contains(t, requireInvalidRequest(server.Provider.Delete(validatedPricesPath+"?"+query)).Message, expectedMessage)
+		assert.Contains(t, requireInvalidRequest(server.Provider.Delete(wheatPricesPath+"?"+query)).Message, expectedMessage)
 	}
 }
 

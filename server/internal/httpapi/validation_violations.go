@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"maps"
+	"net/url"
 	"slices"
 	"strconv"
 	"strings"
@@ -80,12 +81,20 @@ func (v *contractViolations) addSchemaError(field string, schemaError *openapi3.
 }
 
 func (v *contractViolations) addParameterError(parameter *openapi3.Parameter, value string, err error) {
-	if value == "" && parameter.Required {
-		v.addMalformedField(parameter.Name, "is required")
+	if value == "" {
+		v.addMalformedField(parameter.Name, "requires a value")
 	} else if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok {
 		v.addSchemaError(parameter.Name, schemaError)
 	} else {
 		v.addMalformedField(parameter.Name, "value must be of type %s, got %s", parameter.Schema.Value.Type.Slice()[0], formatValue(value))
+	}
+}
+
+func (v *contractViolations) addUnknownParameters(query url.Values, parameters openapi3.Parameters) {
+	for _, name := range slices.Sorted(maps.Keys(query)) {
+		if parameters.GetByInAndName(openapi3.ParameterInQuery, name) == nil {
+			v.addMalformedField(name, "is not a parameter of this route")
+		}
 	}
 }
 

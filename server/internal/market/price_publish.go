@@ -1,6 +1,7 @@
 package market
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 
@@ -49,9 +50,14 @@ func (s *Service) PublishPrices(ctx context.Context, code string, batch oapi.Pri
 	return result, err
 }
 
-// DeletePrices deletes the prices dated from..to, both included.
-func (s *Service) DeletePrices(ctx context.Context, code string, from, to calendar.Date, isDryRun bool) (oapi.PriceDeletionResult, error) {
+// DeletePrices deletes the prices from firstDate to lastDate, both included. One
+// of them may be nil; deleting a whole series by omitting both is refused.
+func (s *Service) DeletePrices(ctx context.Context, code string, firstDate, lastDate *calendar.Date, isDryRun bool) (oapi.PriceDeletionResult, error) {
 	var result oapi.PriceDeletionResult
+	if firstDate == nil && lastDate == nil {
+		return result, apperror.New(oapi.ErrorCodeInvalidRequest, "from or to is required; to=%s deletes the whole series", maxDate)
+	}
+	from, to := *cmp.Or(firstDate, &minDate), *cmp.Or(lastDate, &maxDate)
 	if to.Before(from) {
 		return result, apperror.InvalidField("to", "%s is before from (%s)", to, from)
 	}

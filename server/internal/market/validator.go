@@ -93,8 +93,8 @@ func (v *validator) checkSeries(field string, points []oapi.PricePoint) []submit
 		}
 	}
 	slices.SortFunc(prices, func(a, b submittedPrice) int { return cmp.Or(a.Date.Compare(b.Date), a.index-b.index) })
-	for position := 1; position < len(prices); position++ {
-		if previous, price := prices[position-1], prices[position]; previous.Date == price.Date && previous.Value != price.Value {
+	for sortedIndex := 1; sortedIndex < len(prices); sortedIndex++ {
+		if previous, price := prices[sortedIndex-1], prices[sortedIndex]; previous.Date == price.Date && previous.Value != price.Value {
 			v.Add(formatItemField(field, price.index)+".value", "%s differs from %s in %s for the same date %s",
 				formatNumber(price.Value), formatNumber(previous.Value), formatItemField(field, previous.index), price.Date)
 		}
@@ -105,12 +105,12 @@ func (v *validator) checkSeries(field string, points []oapi.PricePoint) []submit
 // checkSeriesOutliers checks each pair of neighbors that merging prices into
 // stored creates. Both arguments are in date order.
 func (v *validator) checkSeriesOutliers(field string, prices []submittedPrice, stored analysis.Series) {
-	for position, price := range prices {
+	for sortedIndex, price := range prices {
 		valueField := formatItemField(field, price.index) + ".value"
 
 		previous, hasPrevious := stored.FindLatest(price.Date.AddDays(-1))
-		if position > 0 && (!hasPrevious || !previous.Date.After(prices[position-1].Date)) {
-			previous, hasPrevious = prices[position-1].Observation, true
+		if sortedIndex > 0 && (!hasPrevious || !previous.Date.After(prices[sortedIndex-1].Date)) {
+			previous, hasPrevious = prices[sortedIndex-1].Observation, true
 		}
 		if hasPrevious && !v.checkOutlier(valueField, price.Observation, previous) {
 			continue
@@ -118,7 +118,7 @@ func (v *validator) checkSeriesOutliers(field string, prices []submittedPrice, s
 
 		// A submitted successor checks this pair in its own iteration.
 		next, hasNext := stored.FindNext(price.Date)
-		if hasNext && (position == len(prices)-1 || next.Date.Before(prices[position+1].Date)) {
+		if hasNext && (sortedIndex == len(prices)-1 || next.Date.Before(prices[sortedIndex+1].Date)) {
 			v.checkOutlier(valueField, price.Observation, next)
 		}
 	}

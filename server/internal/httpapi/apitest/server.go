@@ -73,7 +73,6 @@ func (s *Server) startListener(apiKey string) {
 	services, err := httpapi.NewServices(s.DB, s.Clock.Now, httpapi.Settings{
 		Account:        account.Settings{Secret: []byte(secret), PrivacyEmail: PrivacyEmail, PasswordHashCost: bcrypt.MinCost},
 		MediaDirectory: s.MediaDirectory,
-		Logger:         logger,
 	})
 	require.NoError(s.t, err)
 	// Trusting loopback lets a test choose its address with X-Forwarded-For.
