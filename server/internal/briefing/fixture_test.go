@@ -27,8 +27,9 @@ var (
 
 type fixture struct {
 	*Service
-	t     testing.TB
-	today calendar.Date
+	t         testing.TB
+	today     calendar.Date
+	timeOfDay time.Duration
 }
 
 func newFixture(t *testing.T) *fixture {
@@ -37,8 +38,8 @@ func newFixture(t *testing.T) *fixture {
 }
 
 func newSerialFixture(t testing.TB) *fixture {
-	f := &fixture{t: t, today: monday}
-	db, now := databasetest.Open(t), func() time.Time { return f.today.Time().Add(9 * time.Hour) }
+	f := &fixture{t: t, today: monday, timeOfDay: 9 * time.Hour}
+	db, now := databasetest.Open(t), func() time.Time { return f.today.Time().Add(f.timeOfDay) }
 	f.Service = NewService(db, now, market.NewService(db, now), news.NewService(db, now), t.TempDir())
 	return f
 }
@@ -54,7 +55,11 @@ func (f *fixture) publishWeek(weekStart calendar.Date, commodityCodes ...string)
 }
 
 func (f *fixture) publishForecast(commodityCode string, asOfDate calendar.Date, median float64) uuid.UUID {
-	batch := oapi.ForecastBatch{Forecasts: []oapi.ForecastInput{markettest.NewForecast(commodityCode, asOfDate.Time(), median)}}
+	return f.publishForecastInput(markettest.NewForecast(commodityCode, asOfDate.Time(), median))
+}
+
+func (f *fixture) publishForecastInput(input oapi.ForecastInput) uuid.UUID {
+	batch := oapi.ForecastBatch{Forecasts: []oapi.ForecastInput{input}}
 	result, err := f.market.PublishForecasts(f.t.Context(), batch, false)
 	require.NoError(f.t, err)
 	return result.Items[0].ID

@@ -51,6 +51,14 @@ type upload struct {
 	SourceHash string `json:"sourceHash"`
 }
 
+func (c content) getCommodityCodes() []string {
+	codes := make([]string, len(c.Sections))
+	for index, section := range c.Sections {
+		codes[index] = section.CommodityCode
+	}
+	return codes
+}
+
 // getFullAccessPrincipal returns a reader who is entitled to all sections.
 func (b briefing) getFullAccessPrincipal() account.Principal {
 	return account.Principal{Entitlements: b.CommodityCodes}

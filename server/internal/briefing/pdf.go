@@ -49,7 +49,11 @@ func (s *Service) RenderPreview(ctx context.Context, reader account.Principal, i
 	if err != nil {
 		return nil, err
 	}
-	row := s.applyContent(previous, input.WeekStart, submitted)
+	currentDate, err := s.findCurrentDate(ctx, submitted)
+	if err != nil {
+		return nil, err
+	}
+	row := s.applyContent(previous, input.WeekStart, currentDate, submitted)
 	if len(filterEntitledSections(reader, row)) == 0 {
 		return nil, apperror.InvalidField("userId", "user %s is entitled to none of the sections", reader.UserID)
 	}

@@ -15,12 +15,14 @@ import (
 	"sheaf/server/internal/oapi"
 )
 
-const daysFromMondayToSunday = 6
-
 // PublishBriefing stores the briefing of a week. A correction keeps the id,
 // notifies nobody and discards the uploaded PDF.
 func (s *Service) PublishBriefing(ctx context.Context, input oapi.BriefingInput, isDryRun bool) (oapi.BriefingPublication, error) {
 	submitted, err := s.parseContent(ctx, input)
+	if err != nil {
+		return oapi.BriefingPublication{}, err
+	}
+	currentDate, err := s.findCurrentDate(ctx, submitted)
 	if err != nil {
 		return oapi.BriefingPublication{}, err
 	}
@@ -29,7 +31,7 @@ func (s *Service) PublishBriefing(ctx context.Context, input oapi.BriefingInput,
 		if previous, err = lockBriefing(tx, "week_start = ?", input.WeekStart); err != nil {
 			return err
 		}
-		published = s.applyContent(previous, input.WeekStart, submitted)
+		published = s.applyContent(previous, input.WeekStart, currentDate, submitted)
 		if err := tx.Save(&published).Error; err != nil {
 			return err
 		}
@@ -86,16 +88,17 @@ func (s *Service) WithdrawBriefing(ctx context.Context, id uuid.UUID) error {
 
 // applyContent returns the row that results from publishing submitted over
 // previous, which is the zero value for a new week.
-func (s *Service) applyContent(previous briefing, weekStart calendar.Date, submitted content) briefing {
+func (s *Service) applyContent(previous briefing, weekStart, currentDate calendar.Date, submitted content) briefing {
 	if previous.isPublished() && reflect.DeepEqual(previous.Content, submitted) {
 		return previous
 	}
 	row := briefing{
-		ID:           previous.ID,
-		WeekStart:    weekStart,
-		PublishedAt:  s.now().UTC().Truncate(time.Microsecond),
-		ForecastDate: selectForecastDate(previous, weekStart, s.getToday()),
-		Content:      submitted,
+		ID:             previous.ID,
+		WeekStart:      weekStart,
+		PublishedAt:    s.now().UTC().Truncate(time.Microsecond),
+		ForecastDate:   selectForecastDate(previous, weekStart, currentDate),
+		Content:        submitted,
+		CommodityCodes: submitted.getCommodityCodes(),
 	}
 	if row.ID == uuid.Nil {
 		row.ID = uuid.New()
@@ -103,29 +106,10 @@ func (s *Service) applyContent(previous briefing, weekStart calendar.Date, submi
 	if previous.isPublished() {
 		row.PublishedAt = previous.PublishedAt
 	}
-	for _, section := range submitted.Sections {
-		row.CommodityCodes = append(row.CommodityCodes, section.CommodityCode)
-	}
 	if keyDates := collectKeyDates(row.getFullAccessPrincipal(), row); len(keyDates) > 0 {
 		row.LastKeyDate = keyDates[len(keyDates)-1].Date
 	}
 	return row
-}
-
-// selectForecastDate returns today, clamped to the briefing's week, so that the
-// charts are those that the text describes. A correction after the end of the
-// week keeps the previous date.
-func selectForecastDate(previous briefing, weekStart, today calendar.Date) calendar.Date {
-	weekEnd := weekStart.AddDays(daysFromMondayToSunday)
-	switch {
-	case today.Before(weekStart):
-		return weekStart
-	case !today.After(weekEnd):
-		return today
-	case previous.isPublished():
-		return previous.ForecastDate
-	}
-	return weekEnd
 }
 
 func (s *Service) recordNotification(tx *gorm.DB, row briefing) error {

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -14,6 +15,8 @@ import (
 	"sheaf/server/internal/account/accounttest"
 	"sheaf/server/internal/briefing/briefingtest"
 	"sheaf/server/internal/calendar"
+	"sheaf/server/internal/market/markettest"
+	"sheaf/server/internal/news/newstest"
 	"sheaf/server/internal/notification"
 	"sheaf/server/internal/oapi"
 )
@@ -64,6 +67,29 @@ func TestPublishBriefing_FollowsForecastCorrectionAndWithdrawal(t *testing.T) {
 
 	require.NoError(t, f.market.WithdrawForecast(t.Context(), correctionID))
 	assert.Equal(t, predecessorID, f.getWheatForecastID(id))
+}
+
+func TestPublishBriefing_UsesForecastDatedAheadOfUTC(t *testing.T) {
+	f := newFixture(t)
+	f.timeOfDay = 23 * time.Hour
+	tuesdayInBerlin := f.now().In(time.FixedZone("UTC+2", 2*60*60))
+	expectedForecastID := f.publishForecastInput(markettest.NewForecast("WHEAT", tuesdayInBerlin, 210))
+	f.publishForecast("WHEAT", monday.AddDays(-6), 205)
+
+	id := f.publishWeek(monday, "WHEAT")
+
+	assert.Equal(t, expectedForecastID, f.getWheatForecastID(id))
+}
+
+func TestPublishBriefing_AcceptsRepeatAfterNewsWithdrawal(t *testing.T) {
+	f := newFixture(t)
+	newsID := f.publishNewsItem(newstest.NewItem("Tender", f.now(), "WHEAT"))
+	input := briefingtest.NewBriefing(monday, "WHEAT")
+	input.NewsIds = &[]uuid.UUID{newsID}
+	expectedPublication := f.publishInput(input)
+	require.NoError(t, f.news.WithdrawItem(t.Context(), newsID))
+
+	assert.Equal(t, expectedPublication, f.publishInput(input))
 }
 
 func TestSelectForecastDate(t *testing.T) {
@@ -144,7 +170,8 @@ func TestPublishBriefing_RejectsInvalidCorrectionAndKeepsBriefing(t *testing.T) 
 		{func(input *oapi.BriefingInput) { input.Sections[1].CommodityCode = "WHEAT" }, "sections[1].commodityCode: WHEAT duplicates sections[0]"},
 		{func(input *oapi.BriefingInput) { (*input.Sections[1].Dates)[0].Label = " " }, "sections[1].dates[0].label: is blank"},
 		{func(input *oapi.BriefingInput) { input.Overview = strings.Repeat("|a", 31) }, "overview: has a table with more than 30 columns"},
-		{func(input *oapi.BriefingInput) { input.NewsIds = &[]uuid.UUID{unknownID} }, fmt.Sprintf("newsIds[0]: news item %s is unknown or withdrawn", unknownID)},
+		{func(input *oapi.BriefingInput) { input.Sections[0].Overview = strings.Repeat(">", 21) }, "sections[0].overview: nests lists or quotes more than 20 levels deep"},
+		{func(input *oapi.BriefingInput) { input.NewsIds = &[]uuid.UUID{unknownID} }, fmt.Sprintf("newsIds[0]: news item %s is unknown", unknownID)},
 	} {
 		input := briefingtest.NewBriefing(monday, "WHEAT", "CORN")
 		testCase.modifyInput(&input)

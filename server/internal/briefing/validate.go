@@ -50,25 +50,27 @@ func (s *Service) parseContent(ctx context.Context, input oapi.BriefingInput) (c
 	if input.NewsIds != nil && len(*input.NewsIds) > 0 {
 		parsed.NewsIDs = *input.NewsIds
 	}
-	newsItems, err := s.news.FindItems(ctx, parsed.NewsIDs)
+	knownNewsIDs, err := s.news.FindKnownIDs(ctx, parsed.NewsIDs)
 	if err != nil {
 		return content{}, err
 	}
-	validateNewsIDs(&violations, parsed.NewsIDs, newsItems)
+	validateNewsIDs(&violations, parsed.NewsIDs, knownNewsIDs)
 	return parsed, violations.Err()
 }
 
-func validateNewsIDs(violations *apperror.Violations, ids []uuid.UUID, publishedItems []oapi.NewsItem) {
+// validateNewsIDs accepts withdrawn items, so that a withdrawal does not block
+// a repeat or a correction of the briefing. Readers do not get them.
+func validateNewsIDs(violations *apperror.Violations, ids, knownIDs []uuid.UUID) {
 	for index, id := range ids {
-		if !slices.ContainsFunc(publishedItems, func(item oapi.NewsItem) bool { return item.ID == id }) {
-			violations.Add(fmt.Sprintf("newsIds[%d]", index), "news item %s is unknown or withdrawn", id)
+		if !slices.Contains(knownIDs, id) {
+			violations.Add(fmt.Sprintf("newsIds[%d]", index), "news item %s is unknown", id)
 		}
 	}
 }
 
 func parseOverview(violations *apperror.Violations, field, source string) string {
-	if markdown.HasOversizedTable(source) {
-		violations.Add(field, "has a table with more than %d columns", markdown.MaxTableColumnCount)
+	if err := markdown.CheckLimits(source); err != nil {
+		violations.Add(field, "%v", err)
 		return ""
 	}
 	return source

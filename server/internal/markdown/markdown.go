@@ -12,10 +12,6 @@ import (
 	"github.com/yuin/goldmark/util"
 )
 
-// MaxTableColumnCount bounds the syntax tree, in which every row of a table has
-// as many cells as its header.
-const MaxTableColumnCount = 30
-
 // documentParser has goldmark's default parsers and priorities, except for the
 // two that recognize HTML.
 var documentParser = goldmark.New(
@@ -45,17 +41,6 @@ var documentParser = goldmark.New(
 // Parse returns the syntax tree of source. Raw HTML is parsed as text.
 func Parse(source []byte) ast.Node {
 	return documentParser.Parse(text.NewReader(source))
-}
-
-// HasOversizedTable reports whether a line of source has more than
-// MaxTableColumnCount cells. It does not parse source.
-func HasOversizedTable(source string) bool {
-	for line := range strings.Lines(source) {
-		if strings.Count(strings.Trim(line, "| \t\r\n"), "|") >= MaxTableColumnCount {
-			return true
-		}
-	}
-	return false
 }
 
 // GetLeafText returns the text of an inline node without that of its children.

@@ -23,9 +23,27 @@ func TestExtractFirstParagraph(t *testing.T) {
 	}
 }
 
-func TestHasOversizedTable_AllowsExactlyMaxTableColumnCount(t *testing.T) {
-	row := strings.Repeat("| cell ", markdown.MaxTableColumnCount) + "|"
+func TestCheckLimits_AllowsExactlyTheLimit(t *testing.T) {
+	for _, testCase := range []struct {
+		element         string
+		maxCount        int
+		expectedMessage string
+	}{
+		{"| cell ", 30, "more than 30 columns"},
+		{"cell |", 30, "more than 30 columns"},
+		{">", 20, "more than 20 levels"},
+		{"- ", 20, "more than 20 levels"},
+		{" 1. > ", 10, "more than 20 levels"},
+		{"[a](", 2000, "more than 2000 emphasis and link delimiters"},
+		{"**a_\n", 1000, "more than 2000 emphasis and link delimiters"},
+	} {
+		source := "Text\n" + strings.Repeat(testCase.element, testCase.maxCount)
 
-	assert.False(t, markdown.HasOversizedTable("Text\n"+row+"\r\n"))
-	assert.True(t, markdown.HasOversizedTable("Text\n"+row+" cell |\r\n"))
+		assert.NoError(t, markdown.CheckLimits(source+"\r\n"), testCase.element)
+		assert.ErrorContains(t, markdown.CheckLimits(source+testCase.element+"\r\n"), testCase.expectedMessage)
+	}
+}
+
+func TestCheckLimits_CountsDelimitersPerBlock(t *testing.T) {
+	assert.NoError(t, markdown.CheckLimits(strings.Repeat("Wheat is **firm**.\r\n\r\n", 2000)))
 }

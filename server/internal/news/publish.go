@@ -29,23 +29,36 @@ func (s *Service) PublishNews(ctx context.Context, batch oapi.NewsBatch, isDryRu
 	if err := validateItems(batch.Items, knownCodes, s.now()); err != nil {
 		return oapi.NewsList{}, err
 	}
-	rows := make([]newsItem, len(batch.Items))
-	for index, input := range batch.Items {
-		rows[index] = newsItem{
-			URL:            input.URL,
-			Headline:       strings.TrimSpace(input.Headline),
-			Source:         strings.TrimSpace(input.Source),
-			PublishedAt:    input.PublishedAt.UTC().Truncate(time.Microsecond),
-			CommodityCodes: input.CommodityCodes,
-			Assessment:     input.Assessment,
-			Rationale:      strings.TrimSpace(input.Rationale),
+	var rows []newsItem
+	rowIndexByURL := make(map[string]int, len(batch.Items))
+	for _, input := range batch.Items {
+		if _, isDuplicate := rowIndexByURL[input.URL]; !isDuplicate {
+			rowIndexByURL[input.URL] = len(rows)
+			rows = append(rows, toRow(input))
 		}
 	}
 	err := database.RunTransaction(ctx, s.db, isDryRun, func(tx *gorm.DB) error { return upsertItems(tx, rows) })
 	if err != nil {
 		return oapi.NewsList{}, fmt.Errorf("publish %d news items: %w", len(rows), err)
 	}
-	return oapi.NewsList{Items: toItems(rows)}, nil
+
+	submittedRows := make([]newsItem, len(batch.Items))
+	for index, input := range batch.Items {
+		submittedRows[index] = rows[rowIndexByURL[input.URL]]
+	}
+	return oapi.NewsList{Items: toItems(submittedRows)}, nil
+}
+
+func toRow(input oapi.NewsItemInput) newsItem {
+	return newsItem{
+		URL:            input.URL,
+		Headline:       strings.TrimSpace(input.Headline),
+		Source:         strings.TrimSpace(input.Source),
+		PublishedAt:    input.PublishedAt.UTC().Truncate(time.Microsecond),
+		CommodityCodes: input.CommodityCodes,
+		Assessment:     input.Assessment,
+		Rationale:      strings.TrimSpace(input.Rationale),
+	}
 }
 
 // WithdrawItem removes an item from the feed and from briefings.

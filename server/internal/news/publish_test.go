@@ -40,6 +40,16 @@ func TestPublishNews_ReturnsStoredIDsInSubmittedOrder(t *testing.T) {
 	assert.Equal(t, []string{"Item 0", "Item 2499"}, newstest.GetHeadlines(storedItems))
 }
 
+func TestPublishNews_StoresIdenticalItemsOnce(t *testing.T) {
+	service := newService(t)
+	input := newstest.NewItem("Tender", now, "WHEAT")
+
+	items := publishItems(t, service, input, input)
+
+	storedItems := listPage(t, service, grainReader, oapi.ListNewsParams{}).Items
+	assert.Equal(t, slices.Repeat(storedItems, 2), items)
+}
+
 func TestPublishNews_RestoresWithdrawnItem(t *testing.T) {
 	service := newService(t)
 	input := newstest.NewItem("Tender", now, "WHEAT")
@@ -82,7 +92,7 @@ func TestPublishNews_RejectsWholeBatchWithInvalidItem(t *testing.T) {
 		`url: "https://[" is not an http or https URL`:               setURL("https://["),
 		"url: contains a user name or password":                      setURL("https://user@example.com"),
 		"url: has 2020 bytes; the limit is 2000":                     setURL("https://example.com/" + strings.Repeat("é", 1000)),
-		"url: duplicates items[0].url":                               setURL(validItem.URL),
+		"url: duplicates items[0].url with different content":        setURL(validItem.URL),
 
 		"headline: is blank": func(item *oapi.NewsItemInput) { item.Headline = " \n" },
 		"publishedAt: 2026-03-30T09:06:00Z is in the future": func(item *oapi.NewsItemInput) { item.PublishedAt = now.Add(6 * time.Minute) },

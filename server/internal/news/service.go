@@ -72,6 +72,15 @@ func (s *Service) FindItems(ctx context.Context, ids []uuid.UUID) ([]oapi.NewsIt
 	return toItems(rows), nil
 }
 
+// FindKnownIDs returns those of ids that were published, even if withdrawn since.
+func (s *Service) FindKnownIDs(ctx context.Context, ids []uuid.UUID) ([]uuid.UUID, error) {
+	var knownIDs []uuid.UUID
+	if err := s.db.WithContext(ctx).Model(&newsItem{}).Where("id IN ?", ids).Pluck("id", &knownIDs).Error; err != nil {
+		return nil, fmt.Errorf("select %d news item ids: %w", len(ids), err)
+	}
+	return knownIDs, nil
+}
+
 // FilterEntitled returns the items that have an entitled commodity, without
 // their other commodity codes.
 func FilterEntitled(principal account.Principal, items []oapi.NewsItem) []oapi.NewsItem {

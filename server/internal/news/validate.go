@@ -3,6 +3,7 @@ package news
 import (
 	"fmt"
 	"net/url"
+	"reflect"
 	"slices"
 	"strings"
 	"time"
@@ -32,11 +33,11 @@ func validateItems(items []oapi.NewsItemInput, knownCodes []string, now time.Tim
 			}
 		}
 
-		if firstIndex, isDuplicate := indexByURL[item.URL]; isDuplicate {
-			violations.Add(field+"url", "duplicates items[%d].url", firstIndex)
-		} else {
+		if firstIndex, isDuplicate := indexByURL[item.URL]; !isDuplicate {
 			indexByURL[item.URL] = index
 			validateURL(&violations, field+"url", item.URL)
+		} else if !reflect.DeepEqual(toRow(item), toRow(items[firstIndex])) {
+			violations.Add(field+"url", "duplicates items[%d].url with different content", firstIndex)
 		}
 
 		if item.PublishedAt.After(now.Add(maxClockSkew)) {
