@@ -11,20 +11,19 @@ import (
 
 	"github.com/yuin/goldmark/util"
 
+	"sheaf/server/internal/analysis"
 	"sheaf/server/internal/calendar"
 	"sheaf/server/internal/format"
+	"sheaf/server/internal/market"
 	"sheaf/server/internal/oapi"
 )
 
 // LayoutVersion is part of every briefing's content version. Increment it with
 // any change to the output, so that cached and downloaded files are replaced.
-const LayoutVersion = 1
+const LayoutVersion = 2
 
-const (
-	summaryHorizonWeeks = 4
-	quantileExplanation = "The price is as likely to end above the median as below it. It is expected to end inside " +
-		"P25–P75 in 5 of 10 cases and inside P10–P90 in 8 of 10. Change compares the median with the last price."
-)
+const quantileExplanation = "The price is as likely to end above the median as below it. It is expected to end inside " +
+	"P25–P75 in 5 of 10 cases and inside P10–P90 in 8 of 10. Change compares the median with the last price."
 
 var assessmentPills = map[oapi.Assessment]struct {
 	label string
@@ -75,20 +74,15 @@ func (c *canvas) layOutForecastSummary(sections []oapi.BriefingSection, commodit
 		if forecast == nil {
 			continue
 		}
-		median, outerRange := newCell("–", styleTable), newCell("–", styleTable)
-		for _, point := range forecast.HorizonPoints {
-			if point.HorizonWeeks == summaryHorizonWeeks {
-				median = newCell(format.English.FormatPrice(point.P50, commodity), styleTable.withFont(fontSemiBold))
-				outerRange = newRangeCell(point.P10, point.P90, commodity)
-			}
-		}
+		// Publication requires this point even if horizons does not list it.
+		point, _ := market.ToAnalysisForecast(*forecast).FindPointAtWeeks(analysis.PathChangeWeeks)
 		summary.rows = append(summary.rows, []cell{
 			newCell(commodity.Name, styleTable.withFont(fontSemiBold)),
 			newCell(format.ShortDate(forecast.AsOfDate), styleTable.withColor(colorTextSecondary)),
 			newCell(format.PriceUnit(commodity.Currency, commodity.Unit), styleTable.withColor(colorTextSecondary)),
 			newCell(format.English.FormatPrice(forecast.LastPrice, commodity), styleTable),
-			median,
-			outerRange,
+			newCell(format.English.FormatPrice(point.P50, commodity), styleTable.withFont(fontSemiBold)),
+			newRangeCell(point.P10, point.P90, commodity),
 			newChangeCell(forecast.PathChangePct),
 		})
 	}

@@ -134,3 +134,12 @@ func BenchmarkRenderBriefing_15Commodities(b *testing.B) {
 		b.ReportMetric(float64(len(f.renderDocument(b))), "bytes")
 	}
 }
+
+func TestRenderBriefing_SummarizesFourWeeksWithoutThatHorizon(t *testing.T) {
+	t.Parallel()
+	f := newFixture("", 1)
+	expectedText := f.renderPages(t)[0].JoinText()
+	f.sections[0].Forecast.HorizonPoints[0].HorizonWeeks = 12
+
+	assert.Equal(t, expectedText, f.renderPages(t)[0].JoinText())
+}

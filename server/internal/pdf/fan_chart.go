@@ -44,6 +44,9 @@ func buildFanSeries(forecast oapi.Forecast) fanSeries {
 		*line = []oapi.PricePoint{lastPrice}
 	}
 	for index, band := range forecast.Bands {
+		if !band.Date.After(lastPrice.Date) {
+			continue
+		}
 		for lineIndex, value := range []float64{band.P10, band.P25, forecast.Path[index].P50, band.P75, band.P90} {
 			*lines[lineIndex] = append(*lines[lineIndex], oapi.PricePoint{Date: band.Date, Value: value})
 		}

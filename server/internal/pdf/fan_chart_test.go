@@ -70,3 +70,12 @@ func TestSplitAtGaps_ConnectsMonthlyPricesOnly(t *testing.T) {
 
 	assert.Equal(t, [][]oapi.PricePoint{prices[:2], prices[2:]}, splitAtGaps(prices))
 }
+
+func TestBuildFanSeries_OmitsPathPointsUpToLastPriceDate(t *testing.T) {
+	forecast := newForecast()
+	forecast.LastPriceDate = forecast.Path[1].Date
+
+	median := buildFanSeries(*forecast).p50
+
+	assert.Equal(t, forecast.Path[2].Date, median[1].Date)
+}
