@@ -5,7 +5,7 @@ import {
   getServerPort,
   startBackend,
 } from './environment/backend.js';
-import { startMetro, startPreview } from './environment/frontend.js';
+import { startMetro, startLivePreview } from './environment/frontend.js';
 import { formatLocalUrl, listenOnLoopback } from './environment/network.js';
 import { requireFreePorts } from './environment/prerequisites.js';
 import { runUntilSignal } from './environment/processes.js';
@@ -87,7 +87,7 @@ await runUntilSignal(async () => {
     : startRealServer;
   const server = await startServer(settings);
   await Promise.all([
-    startPreview({ port: PORTS.preview, serverUrl: server.serverUrl }),
+    startLivePreview({ port: PORTS.preview, serverUrl: server.serverUrl }),
     startMetro({ port: PORTS.metro, serverUrl: server.serverUrl }),
   ]);
   printSummary(server);

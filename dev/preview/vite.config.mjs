@@ -38,10 +38,6 @@ const forwardAbortedResponses = proxy =>
 
 export default defineConfig(({ mode }) => ({
   root: resolvePath('.'),
-  // Previews of different API servers can run at once, each with its own cache.
-  cacheDir: resolvePath(
-    `../../node_modules/.vite/api-port-${new URL(apiTarget).port}`,
-  ),
   plugins: [createJsxPlugin(), react()],
   define: {
     __DEV__: JSON.stringify(mode !== 'production'),
@@ -74,7 +70,6 @@ export default defineConfig(({ mode }) => ({
   // `vite preview` inherits `host` and `proxy`.
   server: {
     host: '127.0.0.1',
-    hmr: process.env.PREVIEW_HMR !== 'false',
     fs: { allow: [resolvePath('../..')] },
     proxy: {
       '/api/': {

@@ -5,7 +5,7 @@ import {
   createServerSettings,
   startBackend,
 } from '../../dev/environment/backend.js';
-import { startPreview } from '../../dev/environment/frontend.js';
+import { startBundledPreview } from '../../dev/environment/frontend.js';
 import { requireFreePorts } from '../../dev/environment/prerequisites.js';
 import { runUntilSignal } from '../../dev/environment/processes.js';
 import {
@@ -50,9 +50,8 @@ await runUntilSignal(async () => {
     onMail: mail => appendFile(MAIL_FILE, `${JSON.stringify(mail)}\n`),
   });
   await writeFile(CONNECTION_FILE, JSON.stringify(connection));
-  await startPreview({
+  await startBundledPreview({
     port: PORTS.preview,
     serverUrl: connection.serverUrl,
-    isHotReloadEnabled: false,
   });
 });
