@@ -35,7 +35,7 @@ func (c *composer) composeAccuracy(ctx context.Context) error {
 	if len(records) > 0 {
 		horizonWeeks = sortDescending(records, func(r trackRecord) float64 { return -math.Abs(float64(r.HorizonWeeks - horizonWeeks)) })[0].HorizonWeeks
 	}
-	c.addLabelDetail(formatCount(horizonWeeks, "week"))
+	c.addNearestHorizon("track record", horizonWeeks)
 	records = filterSlice(records, func(r trackRecord) bool { return r.HorizonWeeks == horizonWeeks && r.OutcomeCount >= minOutcomeCount })
 
 	switch len(records) {
@@ -106,11 +106,15 @@ func (c *composer) addRecordCaveats(records []trackRecord) {
 	for _, r := range records {
 		backfilledCount, withdrawnCount = backfilledCount+r.backfilledCount, withdrawnCount+r.withdrawnCount
 	}
+	var clauses []string
 	if backfilledCount > 0 {
-		c.addSentence("Forecasts that were back-filled, over a week after their date: %s.", c.FormatNumber(float64(backfilledCount), 0))
+		clauses = append(clauses, appendVerb(formatCount(backfilledCount, "forecast"), "was", "were")+" back-filled (published over a week late)")
 	}
 	if withdrawnCount > 0 {
-		c.addSentence("Forecasts that were withdrawn, and are left out: %s.", c.FormatNumber(float64(withdrawnCount), 0))
+		clauses = append(clauses, appendVerb(formatCount(withdrawnCount, "withdrawn forecast"), "is", "are")+" left out")
+	}
+	if len(clauses) > 0 {
+		c.addSentence("Across the whole record, %s.", joinList(clauses))
 	}
 }
 

@@ -1,7 +1,6 @@
 package answer
 
 import (
-	"cmp"
 	"context"
 	"strings"
 
@@ -34,9 +33,9 @@ func (c *composer) composeAdvice(ctx context.Context) error {
 		chances = append(chances, describeChance("your budget", budget.Price))
 		c.addReferenceLine("Your budget", budget.Price, t)
 	}
-	c.addSentence("On that date, the chance of being %s.", strings.Join(chances, ", and of being "))
-	c.addLeadingDriver(t)
+	c.addSentence("On %s, the chance of being %s.", c.formatDate(t.Date), strings.Join(chances, ", and of being "))
 	c.addAgeWarning()
+	c.addLeadingDriver(t)
 	c.addForecastSources(t.subject)
 	c.suggestOtherHorizons(t.forecast, t.Date)
 	c.addSuggestions(questionAccuracy, questionKeyDates)
@@ -46,10 +45,6 @@ func (c *composer) composeAdvice(ctx context.Context) error {
 // convertQuotedPrice returns a number from the question, such as a supplier's
 // offer, if it is a plausible price of s.
 func (c *composer) convertQuotedPrice(s subject) (float64, bool) {
-	quote := c.query.Threshold
-	if quote.Price == 0 || cmp.Or(quote.Currency, s.Currency) != s.Currency {
-		return 0, false
-	}
-	price, isConverted := analysis.ConvertPrice(quote.Price, cmp.Or(quote.Unit, s.Unit), s.Unit)
+	price, isConverted := c.convertThreshold(s)
 	return price, isConverted && !analysis.IsOutlier(s.forecast.LastPrice, price)
 }

@@ -24,6 +24,10 @@ func (c *composer) composeComparison(ctx context.Context) error {
 	if len(c.subjects) == 1 {
 		return c.composeForecast(ctx)
 	}
+	if c.query.Criterion == interpret.CriterionPriceOrder && !hasSpread(c.subjects) {
+		c.orderByPrice()
+		return nil
+	}
 
 	targets := c.selectTargets(slices.Min(mapSlice(c.subjects, subject.getLongestHorizon)))
 	medians := mapSlice(targets, func(t target) analysis.Series { return t.getMedianUntil(t.Date) })
@@ -32,7 +36,7 @@ func (c *composer) composeComparison(ctx context.Context) error {
 	case !hasSpread(c.subjects):
 		c.explainMissingSpread(c.subjects)
 		c.addForecastMoves(targets)
-	case c.query.Criterion == interpret.CriterionSpread:
+	case c.asksForSpread():
 		c.addForecastSpread(targets[0], targets[1])
 		c.addForecastMoves(targets)
 		c.setSpreadChart(c.subjects, mapSlice(c.subjects, subject.getRecentHistory), medians)
@@ -46,6 +50,10 @@ func (c *composer) composeComparison(ctx context.Context) error {
 	c.suggestOtherHorizons(targets[0].forecast, targets[0].Date)
 	c.addSuggestions(questionDrivers)
 	return nil
+}
+
+func (c *composer) asksForSpread() bool {
+	return c.query.Criterion == interpret.CriterionSpread || c.query.Criterion == interpret.CriterionPriceOrder
 }
 
 func (c *composer) addForecastMoves(targets []target) {
@@ -76,7 +84,7 @@ func (c *composer) describeSpread(s subject, price, otherPrice float64) string {
 }
 
 func (c *composer) explainMissingSpread(subjects []subject) {
-	if c.query.Criterion == interpret.CriterionSpread && len(subjects) == 2 {
+	if c.asksForSpread() && len(subjects) == 2 {
 		c.addSentence("%s quoted in %s and %s in %s, so I compare their changes instead of a spread.",
 			appendVerb(subjects[0].Name, "is", "are"), subjects[0].formatUnit(), subjects[1].getInlineName(), subjects[1].formatUnit())
 	}
@@ -92,7 +100,7 @@ func (c *composer) comparePastPrices(ctx context.Context) error {
 	c.answer.Chart = newComparisonChart(subjects, histories)
 	if !hasSpread(subjects) {
 		c.explainMissingSpread(subjects)
-	} else if first, second := moves[0], moves[1]; c.query.Criterion == interpret.CriterionSpread {
+	} else if first, second := moves[0], moves[1]; c.asksForSpread() {
 		c.addSentence("%s ended the period %s %s, after starting %s it.", first.Name,
 			c.describeSpread(first.subject, getLast(first.prices).Value, getLast(second.prices).Value), second.getInlineName(),
 			c.describeSpread(first.subject, first.prices[0].Value, second.prices[0].Value))

@@ -11,7 +11,10 @@ import (
 	"sheaf/server/internal/oapi"
 )
 
-const maxSourceCount = 4
+const (
+	maxSourceCount   = 4
+	maxSentenceCount = 4
+)
 
 // composer builds one Answer.
 type composer struct {
@@ -26,10 +29,11 @@ type composer struct {
 	// those that the answer is about.
 	catalog, entitled, subjects []subject
 
-	answer       Answer
-	labelDetails []string
-	isAfterList  bool
-	hasOtherYear bool
+	answer        Answer
+	labelDetails  []string
+	sentenceCount int
+	isAfterList   bool
+	hasOtherYear  bool
 }
 
 // addSentence continues the current paragraph, or starts one after a list.
@@ -40,6 +44,14 @@ func (c *composer) addSentence(template string, arguments ...any) {
 	}
 	c.appendText(separator, fmt.Sprintf(template, arguments...))
 	c.isAfterList = false
+	c.sentenceCount++
+}
+
+// addOptionalSentence omits the sentence if the answer has maxSentenceCount already.
+func (c *composer) addOptionalSentence(template string, arguments ...any) {
+	if c.sentenceCount < maxSentenceCount {
+		c.addSentence(template, arguments...)
+	}
 }
 
 func (c *composer) addListItem(template string, arguments ...any) {

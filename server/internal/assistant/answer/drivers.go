@@ -16,6 +16,9 @@ const (
 func (c *composer) composeDrivers(context.Context) error {
 	c.addForecastSources(c.subjects...)
 	c.addSuggestions(questionNews, questionRevision)
+	if c.query.IsPast {
+		c.addSentence("I have no reasons for past moves, only the drivers of the latest forecast.")
+	}
 	if len(c.subjects) > 1 {
 		c.listStrongestDrivers()
 		return nil
@@ -27,6 +30,9 @@ func (c *composer) composeDrivers(context.Context) error {
 		return nil
 	}
 
+	if c.result.UnmatchedDriver != "" {
+		c.addUnmatchedDriver(s)
+	}
 	leading := drivers[0]
 	if named := findInSlice(drivers, func(driver oapi.Driver) bool { return driver.Name == c.query.Driver }); named != nil {
 		leading = *named
@@ -38,18 +44,22 @@ func (c *composer) composeDrivers(context.Context) error {
 	c.addSentence("%s the %s forecast %s with a contribution of %s%s.", appendVerb(leading.Name, "pushes", "push"),
 		s.getInlineName(), leading.Direction, emphasize(c.formatContribution(leading.Contribution)), rank)
 	c.addOtherDrivers(s, leading)
-	t := c.findTarget(s, s.getLongestHorizon())
-	c.addSentence("On balance, the price is forecast to %s by %s.", c.describeMove(t), c.formatDate(t.Date))
-	if note := s.forecast.AnalystNote; note != nil && *note != "" {
-		c.addSentence("The analyst’s note: “%s”", truncateText(*note, maxQuoteLength))
-	}
 	c.addAgeWarning()
+	t := c.findTarget(s, s.getLongestHorizon())
+	c.addOptionalSentence("On balance, the price is forecast to %s by %s.", c.describeMove(t), c.formatDate(t.Date))
+	if note := s.forecast.AnalystNote; note != nil && *note != "" {
+		c.addOptionalSentence("The analyst’s note: “%s”", truncateText(*note, maxQuoteLength))
+	}
 
 	c.answer.Chart = newBarChart(s.Name+" drivers", contributionDecimals, mapSlice(drivers, func(driver oapi.Driver) oapi.ChartPoint {
 		return oapi.ChartPoint{X: driver.Name, Y: driver.Contribution}
 	}))
 	c.suggestShock(leading)
 	return nil
+}
+
+func (c *composer) addUnmatchedDriver(s subject) {
+	c.addSentence("The %s forecast has no driver called “%s”.", s.getInlineName(), c.result.UnmatchedDriver)
 }
 
 // addOtherDrivers names the drivers that support leading, then those that oppose it.

@@ -12,14 +12,21 @@ const minTurnPct = 1
 
 func (c *composer) composeForecast(context.Context) error {
 	t := c.selectTarget()
-	if c.query.Criterion == interpret.CriterionUncertainty {
+	turn := ""
+	switch c.query.Criterion {
+	case interpret.CriterionUncertainty:
 		c.addQuantiles(t)
-	} else {
+	case interpret.CriterionExtremes:
+		c.addMedianExtremes(t)
 		c.addOutlook(t)
+	default:
+		c.addOutlook(t)
+		turn = c.describeTurn(t)
 	}
-	c.addSentence("The last price was %s%s.", c.formatObservation(t.getLastPrice(), t.subject), c.describeTurn(t))
-	c.addLeadingDriver(t)
+	c.addQuotation(t.subject, "median", t.P50)
 	c.addAgeWarning()
+	c.addOptionalSentence("The last price was %s%s.", c.formatObservation(t.getLastPrice(), t.subject), turn)
+	c.addLeadingDriver(t)
 	c.answer.Chart = newFanChart(t.subject, t.Date)
 	c.addForecastSources(t.subject)
 	c.addSuggestions(questionDrivers)
@@ -38,6 +45,12 @@ func (c *composer) addQuantiles(t target) {
 		c.formatDate(t.Date), appendVerb(t.getInlineName(), "has", "have"), emphasize(c.FormatPrice(t.P10, t.Commodity)),
 		c.formatKeyPrice(t.P90, t.subject), c.FormatPrice(t.P25, t.Commodity), c.FormatPrice(t.P75, t.Commodity))
 	c.addSentence("The median forecast is for the price to %s.", c.describeMove(t))
+}
+
+func (c *composer) addMedianExtremes(t target) {
+	low, high := findExtremes(t.getMedianUntil(t.Date))
+	c.addSentence("From the last price on, the %s median is highest at %s and lowest at %s.",
+		t.getInlineName(), c.formatKeyObservation(high, t.subject), c.formatKeyObservation(low, t.subject))
 }
 
 // describeMove returns "rise **2.4%** to **209.09 EUR/t**".
@@ -62,6 +75,6 @@ func (c *composer) describeTurn(t target) string {
 // addLeadingDriver names the strongest driver in the direction of the forecast.
 func (c *composer) addLeadingDriver(t target) {
 	if drivers := listDrivers(t.subject, t.changePct); len(drivers) > 0 {
-		c.addSentence("%s the price %s most.", appendVerb(drivers[0].Name, "pushes", "push"), drivers[0].Direction)
+		c.addOptionalSentence("%s the price %s most.", appendVerb(drivers[0].Name, "pushes", "push"), drivers[0].Direction)
 	}
 }

@@ -33,11 +33,12 @@ func (c *composer) composeLastPrice(ctx context.Context) error {
 		change := c.describeChange(analysis.ComputeChangePct(previous.Value, latest.Value), "up", "down", "unchanged")
 		c.addSentence("That is %s from %s.", change, c.formatObservation(previous, s))
 	}
+	c.addQuotation(s, "last price", latest.Value)
 	if s.hasForecast() && latest != s.getLastPrice() {
 		c.addSentence("The latest forecast starts from %s.", c.formatObservation(s.getLastPrice(), s))
 	}
 	if s.Benchmark != "" {
-		c.addSentence("Benchmark: %s.", strings.TrimSuffix(truncateText(s.Benchmark, maxBenchmarkLength), "."))
+		c.addOptionalSentence("Benchmark: %s.", strings.TrimSuffix(truncateText(s.Benchmark, maxBenchmarkLength), "."))
 	}
 	c.setHistoryChart(s, prices)
 	c.addSuggestions(questionForecast, "And a year ago?", questionNews)

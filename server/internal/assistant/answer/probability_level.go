@@ -47,27 +47,21 @@ func (c *composer) resolveLevel(ctx context.Context, s subject) (priceLevel, boo
 
 func (c *composer) resolveTypedPrice(s subject) (priceLevel, bool) {
 	threshold := c.query.Threshold
-	quotation := appendVerb(s.Name, "is", "are") + " quoted in " + s.formatUnit()
-	if threshold.Currency != "" && threshold.Currency != s.Currency {
-		c.addSentence("%s, and I don’t convert from %s.", quotation, threshold.Currency)
+	price, isConverted := c.convertThreshold(s)
+	if !isConverted {
 		c.askForLevel(s)
 		return priceLevel{}, false
 	}
 	if unit, isFound := findIntendedUnit(threshold.Price, s); isFound && threshold.Unit == "" {
-		c.addSentence("%s, and the last price was %s.", quotation, c.formatObservation(s.getLastPrice(), s))
+		c.addSentence("%s, and the last price was %s.", s.describeQuotation(), c.formatObservation(s.getLastPrice(), s))
 		c.askQuestion("Which unit do you mean?", c.formatLevelOption(threshold.Price, s, unit), c.formatLevelOption(threshold.Price, s, s.Unit))
 		return priceLevel{}, false
 	}
-	if threshold.Unit == "" || threshold.Unit == s.Unit {
-		return priceLevel{price: threshold.Price, priceText: c.formatTypedNumber(threshold.Price, s.PriceDecimals) + " " + s.formatUnit()}, true
+	level := priceLevel{price: price, priceText: c.formatTypedNumber(price, s.PriceDecimals) + " " + s.formatUnit()}
+	if price != threshold.Price {
+		level.origin = " (" + c.formatTypedPrice(threshold.Price, s, threshold.Unit) + ")"
 	}
-	price, isConverted := analysis.ConvertPrice(threshold.Price, threshold.Unit, s.Unit)
-	if !isConverted {
-		c.addSentence("%s, and I can’t convert a price per %s to that.", quotation, format.Unit(threshold.Unit))
-		c.askForLevel(s)
-		return priceLevel{}, false
-	}
-	return c.newDerivedLevel(s, price, c.formatTypedPrice(threshold.Price, s, threshold.Unit)), true
+	return level, true
 }
 
 func (c *composer) newDerivedLevel(s subject, price float64, origin string) priceLevel {

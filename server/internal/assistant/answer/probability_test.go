@@ -34,7 +34,7 @@ func TestProbability_AsksAgainForOtherCurrency(t *testing.T) {
 
 	clarification := f.askQuestions("chance wheat is below $215 in 12 weeks")
 
-	assert.Equal(t, "Wheat is quoted in EUR/t, and I don’t convert from USD. Which price in EUR/t should I check?", clarification.Text)
+	assert.Equal(t, "Wheat is quoted in EUR/t, and I don’t convert to or from USD. Which price in EUR/t should I check?", clarification.Text)
 	assert.Equal(t, []string{"Below 200 EUR/t", "Below 190 EUR/t", "Below 180 EUR/t"}, clarification.Suggestions)
 	assert.Contains(t, f.askFollowUp(clarification, "200").Text, "below 200.00 EUR/t is **about 25%** on 22 June")
 }
@@ -50,4 +50,16 @@ func TestProbability_AsksForUnitOfImplausiblePrice(t *testing.T) {
 func TestProbability_AsksForPriceWithoutBudget(t *testing.T) {
 	assert.Equal(t, "You haven’t set a budget price for wheat. Which price in EUR/t should I check?",
 		newForecastFixture(t).askQuestions("chance that wheat exceeds my budget").Text)
+}
+
+func TestProbability_TakesMissingDirectionFromLastPrice(t *testing.T) {
+	f := newForecastFixture(t)
+
+	for question, expected := range map[string]string{
+		"will wheat hit 180?":        "is below 180.00 EUR/t",
+		"will wheat hit 230?":        "is above 230.00 EUR/t",
+		"could beef reach €2.30/kg?": "is above 230.00 EUR/100 kg",
+	} {
+		assert.Contains(t, f.askQuestions(question).Text, expected)
+	}
 }

@@ -20,7 +20,6 @@ type rankingEntry struct {
 }
 
 func (c *composer) composeRanking(ctx context.Context) error {
-	isByBandWidth := c.query.Criterion == interpret.CriterionUncertainty || c.query.Criterion == interpret.CriterionStability
 	if c.query.IsPast {
 		return c.rankPastChanges(ctx)
 	}
@@ -30,8 +29,12 @@ func (c *composer) composeRanking(ctx context.Context) error {
 	if len(c.subjects) == 1 {
 		return c.composeForecast(ctx)
 	}
+	if c.query.Criterion == interpret.CriterionPriceOrder {
+		c.orderByPrice()
+		return nil
+	}
 	targets := c.selectTargets(analysis.PathChangeWeeks)
-	if isByBandWidth {
+	if c.ranksByWidth() {
 		c.rankBandWidths(targets)
 	} else {
 		c.rankChanges("forecast ", "Forecast change, "+targets[0].label, mapSlice(targets, func(t target) rankingEntry {
@@ -48,6 +51,10 @@ func (c *composer) rankPastChanges(ctx context.Context) error {
 	moves, period, err := c.loadPriceMoves(ctx)
 	if err != nil || len(moves) == 0 {
 		return err
+	}
+	if c.ranksByWidth() {
+		c.rankPriceRanges(moves, period)
+		return nil
 	}
 	c.rankChanges("", "Price change, "+c.formatPeriod(period), mapSlice(moves, func(move priceMove) rankingEntry {
 		closing := getLast(move.prices)
@@ -92,15 +99,35 @@ func (c *composer) rankChanges(nounPrefix, chartTitle string, entries []rankingE
 	c.addSuggestions(selectBySign(sign, questionTopFaller, questionTopRiser, ""))
 }
 
-func (c *composer) rankBandWidths(targets []target) {
+func (c *composer) ranksByWidth() bool {
+	return c.query.Criterion == interpret.CriterionUncertainty || c.query.Criterion == interpret.CriterionStability
+}
+
+// sortByWidth returns entries with the "most" or the "least" wide one first.
+func (c *composer) sortByWidth(entries []rankingEntry) (sorted []rankingEntry, adverb string) {
 	sign, adverb := 1.0, "most"
 	if c.query.Criterion == interpret.CriterionStability {
 		sign, adverb = -1, "least"
 	}
-	entries := sortDescending(mapSlice(targets, func(t target) rankingEntry {
+	return sortDescending(entries, func(entry rankingEntry) float64 { return sign * entry.valuePct }), adverb
+}
+
+func (c *composer) rankPriceRanges(moves []priceMove, period interpret.Period) {
+	entries, adverb := c.sortByWidth(mapSlice(moves, func(move priceMove) rankingEntry {
+		low, high := findExtremes(move.prices)
+		detail := "its high of " + c.FormatPriceWithUnit(high.Value, move.Commodity) + " exceeded its low of " + c.FormatPrice(low.Value, move.Commodity)
+		return rankingEntry{move.subject, analysis.ComputeChangePct(low.Value, high.Value), detail}
+	}))
+	c.addSentence("%s swung %s (%s): %s by %s.", entries[0].Name, adverb, c.formatPeriod(period), entries[0].detail, emphasize(c.FormatPercent(entries[0].valuePct)))
+	c.addRunnersUp(entries, c.FormatPercent)
+	c.setRanking("High over low, "+c.formatPeriod(period), entries)
+}
+
+func (c *composer) rankBandWidths(targets []target) {
+	entries, adverb := c.sortByWidth(mapSlice(targets, func(t target) rankingEntry {
 		widthPct := analysis.ComputeChangePct(t.P50, t.P50+t.P90-t.P10)
 		return rankingEntry{t.subject, widthPct, "for " + c.formatDate(t.Date) + " is " + c.formatRange(t) + " " + t.formatUnit()}
-	}), func(entry rankingEntry) float64 { return sign * entry.valuePct })
+	}))
 	c.addSentence("%s the %s uncertain forecast: the 80%% range %s, a width of %s of the median.",
 		appendVerb(entries[0].Name, "has", "have"), adverb, entries[0].detail, emphasize(c.FormatPercent(entries[0].valuePct)))
 	c.addRunnersUp(entries, c.FormatPercent)

@@ -35,7 +35,11 @@ func (c *composer) composeReaction(ctx context.Context) error {
 		emphasize(c.FormatSignedPercent(effect.DifferencePct)))
 	c.addSentence("The effect builds toward %s, and half of it arrives within %s.",
 		c.FormatSignedPercent(result.FullEffectPct), formatCount(int(math.Ceil(result.HalfLifeWeeks)), "week"))
-	c.addSentence("This assumes one lasting shock, with all else unchanged.")
+	if c.result.HasSeveralShocks {
+		c.addSentence("I test one lasting shock at a time, so this leaves out the other change that you named.")
+	} else {
+		c.addSentence("This assumes one lasting shock, with all else unchanged.")
+	}
 	c.addAgeWarning()
 
 	baseline := s.getMedianUntil(t.Date)
@@ -69,6 +73,8 @@ func (c *composer) requireDriver(s subject, driverNames []string) bool {
 		return false
 	case c.query.Driver != "":
 		c.addSentence("Your provider hasn’t published how the %s price reacts to %s.", s.getInlineName(), formatInlineDriver(c.query.Driver))
+	case c.result.UnmatchedDriver != "":
+		c.addUnmatchedDriver(s)
 	}
 	c.askQuestion("For "+s.getInlineName()+" I can change "+joinList(mapSlice(driverNames, formatInlineDriver))+". Which driver do you mean?", driverNames...)
 	return false

@@ -28,7 +28,7 @@ func (c *composer) composeRevision(context.Context) error {
 func (c *composer) describeRevision(s subject) {
 	revision := s.forecast.Revision
 	change := c.findMedianChange(s)
-	c.addLabelDetail(formatCount(change.HorizonWeeks, "week"))
+	c.addNearestHorizon("comparison", change.HorizonWeeks)
 	c.addSentence("Since the %s forecast of %s, the median for %s %s from %s to %s.",
 		s.getInlineName(), c.formatDate(revision.PreviousAsOfDate), c.formatDate(change.Date),
 		c.describeChange(change.ChangePct, "has been raised", "has been cut", "has hardly moved, going"),

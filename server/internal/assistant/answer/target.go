@@ -37,7 +37,7 @@ func (c *composer) findTarget(s subject, defaultWeeks int) target {
 	weeks := cmp.Or(c.query.HorizonWeeks, defaultWeeks)
 	date, label := forecast.AsOfDate.AddWeeks(weeks), formatCount(weeks, "week")
 	requested := label + " ahead"
-	if c.query.Period != nil {
+	if c.query.Period != nil && !c.query.IsPast {
 		date, label = c.query.Period.SelectTargetDate(c.today), c.formatPeriod(*c.query.Period)
 		requested = label
 	}
@@ -76,6 +76,15 @@ func (c *composer) selectTargets(defaultWeeks int) []target {
 // selectTarget is selectTargets for one subject, by default at its longest horizon.
 func (c *composer) selectTarget() target {
 	return c.selectTargets(c.subjects[0].getLongestHorizon())[0]
+}
+
+// addNearestHorizon labels the answer with horizonWeeks, and says so if the query asks for another horizon.
+func (c *composer) addNearestHorizon(noun string, horizonWeeks int) {
+	label := formatCount(horizonWeeks, "week")
+	c.addLabelDetail(label)
+	if cmp.Or(c.query.HorizonWeeks, horizonWeeks) != horizonWeeks {
+		c.addSentence("There is no %s at %s; the nearest is at %s.", noun, formatCount(c.query.HorizonWeeks, "week"), label)
+	}
 }
 
 func (c *composer) formatRange(t target) string {

@@ -70,3 +70,7 @@ func TestToolSources_CarryInputsOfAnswer(t *testing.T) {
 	assert.Equal(t, new(-10.0), reaction.ShockPct)
 	assert.Equal(t, new(5), f.askQuestions("wheat seasonality over 5 years").Sources[0].Years)
 }
+
+func TestReaction_SaysThatSecondShockIsOmitted(t *testing.T) {
+	assert.Contains(t, newForecastFixture(t).askQuestions("wheat if stocks fall 20% and energy rises 10%").Text, "leaves out the other change")
+}

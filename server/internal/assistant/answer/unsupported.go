@@ -6,6 +6,11 @@ import (
 )
 
 func (c *composer) composeUnsupported(context.Context) error {
+	if c.result.IsCommand {
+		c.addSentence("I only answer questions, so I can’t set an alert or change anything for you. You can set a budget price on each market’s forecast screen.")
+		c.suggestStarters()
+		return nil
+	}
 	if c.result.UncoveredName != "" {
 		c.addSentence("Your provider doesn’t cover %s, so I have no figures for that.", c.result.UncoveredName)
 		if len(c.entitled) > 0 {

@@ -152,6 +152,7 @@ func (c *composer) formatDate(date calendar.Date) string {
 // formatPeriod returns "9 July", "March 2027", "2026" or "1 April to 30 June".
 func (c *composer) formatPeriod(period interpret.Period) string {
 	year, month, day := period.Start.Time().Date()
+	c.hasOtherYear = c.hasOtherYear || year != c.today.Time().Year()
 	switch {
 	case period.IsSingleDay():
 		return c.formatDate(period.Start)

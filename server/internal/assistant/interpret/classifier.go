@@ -11,11 +11,11 @@ import (
 )
 
 const (
-	epochCount          = 8
-	initialLearningRate = 1.0
+	epochCount          = 12
+	initialLearningRate = 4.0
 	// dropoutRate is the share of features hidden in each training step, so
 	// that no intent depends on a single word.
-	dropoutRate = 0.2
+	dropoutRate = 0.5
 	// minScale is the scale of a feature that all classes share, or that is untrained.
 	minScale = 0.1
 	// puritySmoothing lowers the scale of features that few examples have.

@@ -1,6 +1,7 @@
 package interpret
 
 import (
+	"math"
 	"time"
 
 	"sheaf/server/internal/calendar"
@@ -86,14 +87,20 @@ func findOccurrence(resolveInYear func(year int) Period, today calendar.Date, is
 	}
 }
 
-// parseDay reads "15", "15th" or "15th of". It returns 0 and start if there is none.
+// parseDay reads "15", "15th of" or "twenty first". It returns 0 and start if there is none.
 func parseDay(tokens tokenList, start int) (day, end int) {
 	number, isNumber := tokens.at(start).entity.(numberEntity)
-	day = int(number.value)
-	if !isNumber || day < 1 || day > 31 || float64(day) != number.value {
+	value, end := number.value, start
+	if isNumber {
+		end++
+	}
+	if ordinal, isOrdinal := ordinalWords[tokens.at(end).text]; isOrdinal {
+		value, end = value+ordinal, end+1
+	}
+	if value < 1 || value > 31 || value != math.Trunc(value) {
 		return 0, start
 	}
-	return day, tokens.skipWords(start+1, "st", "nd", "rd", "th", "of")
+	return int(value), tokens.skipWords(end, "st", "nd", "rd", "th", "of")
 }
 
 // yearReference is an absolute year, or else an offset from the current one.

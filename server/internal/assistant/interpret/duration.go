@@ -44,7 +44,8 @@ func matchDuration(tokens tokenList, start int) (token, int) {
 	unitIndex, count := start+1, min(number.value, maxDurationCount)
 	if !isNumber {
 		isCalendarYear := tokens[start].is("year") && previous.is("last", "next") && !tokens.at(start-2).is("the")
-		if isCalendarYear || !previous.is("a", "next", "coming", "upcoming", "following", "last", "past", "previous") {
+		isComingPeriod := previous.is("the") && tokens.at(start-2).is("for") && tokens.at(start-3).hasConcept("forecast")
+		if isCalendarYear || !isComingPeriod && !previous.is("a", "next", "coming", "upcoming", "following", "last", "past", "previous") {
 			return token{}, 0
 		}
 		unitIndex, count = start, 1

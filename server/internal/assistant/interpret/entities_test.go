@@ -73,6 +73,9 @@ func TestParseQuestion_ReadsThresholds(t *testing.T) {
 		"chance over the next 12 weeks of corn below 190":            {Price: 190, IsBelow: true},
 		"chance that wheat won't fall below 190":                     {Price: 190},
 		"chance that wheat does not exceed 220":                      {Price: 220, IsBelow: true},
+		"chance SMP drops to 2040":                                   {Price: 2040, IsBelow: true},
+		"odds of SMP at 2000 in June 2027":                           {Price: 2000},
+		"chance pork tops 8 zł/kg":                                   {Price: 8, Currency: "PLN", Unit: oapi.UnitKg},
 		"chance wheat is between 200 and 220":                        {},
 		"how likely is pork to fall 10%":                             {ChangePct: new(-10.0), IsBelow: true},
 		"chance that wheat exceeds my budget":                        {IsBudget: true},
@@ -91,14 +94,16 @@ func TestParseQuestion_ReadsAmbiguousNumberByLastPrice(t *testing.T) {
 
 func TestParseQuestion_ReadsSignedShocks(t *testing.T) {
 	for question, expected := range map[string]float64{
-		"wheat if stocks drop by a fifth":         -20,
-		"wheat with stocks a quarter lower":       -25,
-		"wheat if stocks halve":                   -50,
-		"wheat, energy −7,5%":                     -7.5,
-		"would wheat fall if stocks rise 10%":     10,
-		"if stocks fall 10% does wheat go up":     -10,
-		"wheat with energy costs 10-15% higher":   15,
-		"wheat if the euro weakens five per cent": -5,
+		"wheat if stocks drop by a fifth":                -20,
+		"wheat with stocks a quarter lower":              -25,
+		"wheat if the dollar rises 25% against the euro": -20,
+		"wheat if the euro rises 5% against the dollar":  5,
+		"wheat if stocks halve":                          -50,
+		"wheat, energy −7,5%":                            -7.5,
+		"would wheat fall if stocks rise 10%":            10,
+		"if stocks fall 10% does wheat go up":            -10,
+		"wheat with energy costs 10-15% higher":          15,
+		"wheat if the euro weakens five per cent":        -5,
 	} {
 		assert.Equal(t, &expected, parseQuery(question).ShockPct, question)
 	}
@@ -139,6 +144,7 @@ func TestParseQuestion_ReadsHorizons(t *testing.T) {
 func TestParseQuestion_ReadsPeriods(t *testing.T) {
 	for question, expected := range map[string]string{
 		"wheat by March":                      "2027-03-01 2027-03-31",
+		"wheat by the twenty first of May":    "2027-05-21 2027-05-21",
 		"wheat in Q3":                         "2027-07-01 2027-09-30",
 		"wheat at the end of February":        "2027-02-28 2027-02-28",
 		"wheat forecast for week 12":          "2027-03-22 2027-03-28",

@@ -65,7 +65,7 @@ func expandTemplate(template string) []string {
 
 func buildTrainingSet(vocabulary *vocabulary, examples []example) []labeledFeatures {
 	distractors := readTemplates("distractors.txt")
-	markets := vocabulary.indexMarkets(nil)
+	markets := vocabulary.indexMarkets(nil, Query{})
 	var trainingSet []labeledFeatures
 	addSample := func(intent oapi.Intent, words []string) {
 		trainingSet = append(trainingSet, labeledFeatures{intent, extractFeatures(vocabulary.parseWords(words, markets, exampleDate))})

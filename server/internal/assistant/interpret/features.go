@@ -8,7 +8,7 @@ import (
 // Relative feature values. Concepts have the highest, because they carry over
 // to synonyms that no example contains.
 const (
-	wordScale        = 1.0
+	wordScale        = 1.4
 	bigramScale      = 0.6
 	conceptScale     = 1.6
 	conceptPairScale = 0.7

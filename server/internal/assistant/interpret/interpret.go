@@ -18,8 +18,8 @@ import (
 // The probabilities below which the best intent is not accepted. A question is
 // unfamiliar if it has a rare word and does not mention a market.
 const (
-	minConfidence           = 0.3
-	minUnfamiliarConfidence = 0.55
+	minConfidence           = 0.5
+	minUnfamiliarConfidence = 0.7
 )
 
 // HelpTopicUnknownTerm is the HelpTopic of a request to define a term that has no topic.
@@ -51,10 +51,16 @@ type Result struct {
 	HelpTopic string
 	// UncoveredName is a named commodity that the provider does not publish.
 	UncoveredName string
+	// IsCommand marks a request to change something, such as to set an alert.
+	IsCommand bool
 	// Candidates are the most probable intents of a question that was not understood.
 	Candidates []oapi.Intent
 	// Keywords narrow a question about news or key dates.
 	Keywords Keywords
+	// UnmatchedDriver is a mentioned driver that matches no published one.
+	UnmatchedDriver string
+	// HasSeveralShocks reports that Query holds only one of the question's shocks.
+	HasSeveralShocks bool
 }
 
 type model struct {
@@ -75,8 +81,7 @@ func TrainModel() { loadModel() }
 // ParseQuestion interprets input.Question. It is safe for concurrent use.
 func ParseQuestion(input Input) Result {
 	model := loadModel()
-	markets := model.vocabulary.indexMarkets(input.Markets)
-	markets.expectsDriver = input.Previous.Intent == oapi.IntentReaction && input.Previous.Driver == ""
+	markets := model.vocabulary.indexMarkets(input.Markets, input.Previous)
 	parsed := model.vocabulary.parseText(input.Question, markets, input.Today)
 	predictions := model.classifier.predict(extractFeatures(parsed))
 	query := buildQuery(parsed, predictions[0].intent, input)
@@ -84,6 +89,8 @@ func ParseQuestion(input Input) Result {
 	unsupported := Query{Intent: oapi.IntentUnsupported}
 
 	switch {
+	case isCommand(parsed.getRequest()):
+		return Result{Query: unsupported, Context: input.Previous, IsCommand: true}
 	case query.Intent == oapi.IntentHelp && isUnderstood:
 		return Result{Query: query, Context: input.Previous, HelpTopic: parsed.helpTopic}
 	case query.Intent == oapi.IntentUnsupported:
@@ -97,8 +104,16 @@ func ParseQuestion(input Input) Result {
 		candidates := []oapi.Intent{query.Intent, predictions[1].intent, predictions[2].intent}
 		return Result{Query: unsupported, Context: subject, Candidates: candidates}
 	default:
-		return Result{Query: query, Context: query, UncoveredName: findUncoveredName(parsed.getRequest()), Keywords: parsed.findKeywords()}
+		return Result{
+			Query: query, Context: query, UncoveredName: findUncoveredName(parsed.getRequest()), Keywords: parsed.findKeywords(),
+			UnmatchedDriver: parsed.findUnmatchedDriver(query), HasSeveralShocks: parsed.hasSeveralShocks(),
+		}
 	}
+}
+
+// isCommand detects "alert me when…" and "can you set my budget…".
+func isCommand(request tokenList) bool {
+	return request.at(request.skipWords(0, "can", "could", "will", "would", "you", "and", "now")).hasConcept("app_action")
 }
 
 func getMinConfidence(parsed parsedText, query Query) float64 {

@@ -15,8 +15,12 @@ import (
 func TestParseQuestion_FollowUpEqualsCompleteQuestion(t *testing.T) {
 	for complete, conversation := range map[string][]string{
 		"corn forecast for 12 weeks":            {"wheat forecast for 12 weeks", "and corn?"},
-		"wheat forecast for 26 weeks":           {"wheat forecast", "six months"},
+		"wheat forecast for 6 months":           {"wheat forecast", "six months"},
 		"wheat forecast for 4 weeks":            {"cocoa news", "wheat 4w"},
+		"corn forecast for 6 weeks":             {"corn in 4 weeks", "and 6?"},
+		"corn forecast for 6 months":            {"corn in 3 months", "and 6?"},
+		"rapeseed meal forecast":                {"rapeseed forecast", "and the meal?"},
+		"chance SMP is above 2000":              {"chance SMP is above 2500", "2000"},
 		"wheat P90":                             {"wheat forecast", "what is the P90?"},
 		"wheat drivers":                         {"wheat forecast", "thanks", "why?"},
 		"wheat price now":                       {"wheat a year ago", "and now?"},

@@ -3,6 +3,8 @@ package interpret
 import (
 	"slices"
 	"strings"
+
+	"sheaf/server/internal/oapi"
 )
 
 const (
@@ -49,16 +51,21 @@ type marketIndex struct {
 	names      trie[name]
 	// newWords are the words of published names that the vocabulary lacks.
 	newWords []string
-	// expectsDriver is set after the assistant has asked for a driver.
-	expectsDriver bool
+	// previous is the query of the conversation's previous question.
+	previous Query
 }
 
-func (v *vocabulary) indexMarkets(markets []Market) *marketIndex {
-	index := &marketIndex{vocabulary: v, markets: markets}
+func (v *vocabulary) indexMarkets(markets []Market, previous Query) *marketIndex {
+	index := &marketIndex{vocabulary: v, markets: markets, previous: previous}
+	previousName := findMarket(markets, previous.CommodityCodes).Name
 	for _, market := range markets {
 		tokens := v.tokenizeName(market.Name)
 		index.addName(tokens, name{nameCommodity, market.Code})
 		index.addName(v.tokenizeName(market.Code), name{nameCommodity, market.Code})
+		// After a question about "Rapeseed", "the meal" is "Rapeseed meal".
+		if suffix, extendsPrevious := strings.CutPrefix(market.Name, previousName+" "); extendsPrevious {
+			index.addName(v.tokenizeName(suffix), name{nameCommodity, market.Code})
+		}
 		// Once "Feed barley" is published, "barley" is no longer uncovered.
 		lastWord := tokens[max(0, len(tokens)-1):]
 		if names, end := v.names.matchStems(lastWord, 0); end > 0 && names[0].kind == nameUncovered {
@@ -106,7 +113,8 @@ func (m *marketIndex) matchName(tokens tokenList, start int) (token, int) {
 	case nameDriver:
 		// A driver named "Seasonality" must not hide that word from other questions.
 		isCueWord := names[0].key == "" && !slices.ContainsFunc(tokens[start:end], func(t token) bool { return len(t.concepts) == 0 })
-		if isCueWord && !m.expectsDriver && !mentionsShock(tokens) {
+		expectsDriver := m.previous.Intent == oapi.IntentReaction && m.previous.Driver == ""
+		if isCueWord && !expectsDriver && !mentionsShock(tokens) {
 			return token{}, 0
 		}
 		driver := newPlaceholder(driverPlaceholder, driverEntity{text, m.vocabulary.listDriverTerms(tokens[start:end])})

@@ -12,7 +12,7 @@ func splitNegatedClauses(tokens tokenList) (remaining, negated tokenList) {
 			isNegated = true
 		case token.endsClause() || token.is("but", "just", "only", "i"),
 			token.hasConcept("question_word") && isAuxiliary(tokens.at(index+1)),
-			tokens.at(index-1).hasConcept(commodityPlaceholder) && (token.entity != nil || opensQuestion(tokens, index)):
+			tokens.at(index-1).hasConcept(commodityPlaceholder) && !negated.hasConcept("question_word") && (token.entity != nil || opensQuestion(tokens, index)):
 			isNegated = false
 		}
 		if isNegated {
@@ -24,27 +24,26 @@ func splitNegatedClauses(tokens tokenList) (remaining, negated tokenList) {
 	if !hasAnyConcept(remaining) {
 		return tokens, nil
 	}
+	if subjects := findLastEnumeration(negated); negatesIntentOnly(remaining, negated) {
+		return slices.Concat(subjects, tokenList{{text: "."}}, remaining), nil
+	}
 	return remaining, negated
+}
+
+// negatesIntentOnly detects "not the wheat forecast, the history", in which
+// wheat remains the subject.
+func negatesIntentOnly(remaining, negated tokenList) bool {
+	return slices.ContainsFunc(negated, isSubject) &&
+		negated.hasConcept("forecast", "price", "history", "news", "briefing", "seasonal", "cause", "display", "question_word") &&
+		!remaining.hasConcept(commodityPlaceholder, groupPlaceholder, "all_markets", "which")
 }
 
 func startsNegation(tokens tokenList, index int) bool {
 	next := tokens.at(index + 1)
 	isClauseStart := index == 0 || tokens[index-1].endsClause() || tokens[index-1].is("no")
 	return tokens[index].hasConcept("negation") ||
+		tokens[index].is("leave", "leaving") && isSubject(next) && tokens.at(index+2).is("out", "aside") ||
 		tokens[index].is("not") && (next.entity != nil || next.is("the") || isClauseStart && !next.is("sure"))
-}
-
-// matchSelfCorrection reduces "wheat, no sorry, corn" to its second entity.
-func matchSelfCorrection(tokens tokenList, start int) (token, int) {
-	if tokens[start].entity == nil {
-		return token{}, 0
-	}
-	end := tokens.skipWords(start+1, ",", "-", "no", "sorry", "wait", "actually", "i", "mean", "meant", "make", "that", "rather", "uh", "um", "er")
-	hasMarker := slices.ContainsFunc(tokens[start+1:end], func(t token) bool { return t.is("no", "sorry", "actually", "mean", "meant") })
-	if !hasMarker || tokens.at(end).text != tokens[start].text {
-		return token{}, 0
-	}
-	return tokens[end], end + 1
 }
 
 // isNegatedAt detects the "below" of "will not fall below".

@@ -2,7 +2,6 @@ package interpret
 
 import (
 	"math"
-	"slices"
 	"strconv"
 	"strings"
 )
@@ -31,6 +30,12 @@ var numberWords = map[string]float64{
 	"sixty": 60, "seventy": 70, "eighty": 80, "ninety": 90,
 }
 
+var ordinalWords = map[string]float64{
+	"first": 1, "second": 2, "third": 3, "fourth": 4, "fifth": 5, "sixth": 6, "seventh": 7, "eighth": 8, "ninth": 9,
+	"tenth": 10, "eleventh": 11, "twelfth": 12, "thirteenth": 13, "fourteenth": 14, "fifteenth": 15, "sixteenth": 16,
+	"seventeenth": 17, "eighteenth": 18, "nineteenth": 19, "twentieth": 20, "thirtieth": 30,
+}
+
 func matchNumber(tokens tokenList, start int) (token, int) {
 	number, isDigits := parseDigits(tokens[start].text)
 	end := start + 1
@@ -40,7 +45,7 @@ func matchNumber(tokens tokenList, start int) (token, int) {
 		if end == start || isPronoun {
 			return token{}, 0
 		}
-		if number.value >= 100 && !slices.ContainsFunc(tokens[start:end], func(t token) bool { return t.is("hundred", "thousand") }) {
+		if number.value >= 100 && !tokens[start:end].hasWord("hundred", "thousand") {
 			number.decimalValue = roundDecimals(number.value / 100)
 		}
 	}

@@ -1,6 +1,10 @@
 package interpret
 
-import "sheaf/server/internal/oapi"
+import (
+	"slices"
+
+	"sheaf/server/internal/oapi"
+)
 
 const (
 	percentPlaceholder = "@percent"
@@ -35,7 +39,7 @@ func matchPercent(tokens tokenList, start int) (token, int) {
 	}
 	pct, isFraction := fractionPcts[tokens.at(index).stem]
 	previous, next := tokens.at(start-1), tokens.at(index+1)
-	isChange := previous.is("by") || previous.hasConcept("up", "down") || next.hasConcept("up", "down")
+	isChange := previous.is("by", "with") || previous.hasConcept("up", "down") || next.hasConcept("up", "down")
 	isNeverDuration := index > start && !tokens.at(index).is("quarter", "quarters", "half")
 	if !isFraction || !isChange && !isNeverDuration || next.is("from", "ahead", "out") {
 		return token{}, 0
@@ -73,7 +77,7 @@ func (v *vocabulary) matchPrice(tokens tokenList, start int) (token, int) {
 
 	switch {
 	case !isNumber && price.unit != "", !isNumber && price.currency != "" && tokens.at(start-1).is("in", "many"):
-		return newPlaceholder(unitPlaceholder, nil), end
+		return newPlaceholder(unitPlaceholder, Quotation{price.unit, price.currency}), end
 	case !isNumber:
 		return token{}, 0
 	case price.unit != "" && !hasPer && price.currency == "":
@@ -82,5 +86,24 @@ func (v *vocabulary) matchPrice(tokens tokenList, start int) (token, int) {
 		return newPlaceholder(pricePlaceholder, price), end
 	default:
 		return token{}, 0
+	}
+}
+
+// newYearLikePriceMatcher keeps the 2000 of "will SMP drop to 2000" from being read as a year.
+func newYearLikePriceMatcher(previousQuery Query) matcher {
+	return func(tokens tokenList, start int) (token, int) {
+		number, isNumber := tokens[start].entity.(numberEntity)
+		if _, yearEnd := parseYear(tokens, start); !isNumber || yearEnd == 0 {
+			return token{}, 0
+		}
+		previous, beforePrevious := tokens.at(start-1), tokens.at(start-2)
+		isDate := previous.is("in", "by", "during", "since", "until", "before", "for", "from") || beforePrevious.is("end", "start") ||
+			slices.ContainsFunc(tokens[max(0, start-4):start], func(t token) bool { return monthRanges[t.text].count > 0 })
+		isLevel := previous.is("at") || previous.is("to") && beforePrevious.hasConcept("up", "down")
+		expectsPrice := tokens.hasConcept("chance") || previousQuery.Intent == oapi.IntentProbability
+		if !isLevel && (isDate || !expectsPrice) {
+			return token{}, 0
+		}
+		return newPlaceholder(pricePlaceholder, priceEntity{numberEntity: number}), start + 1
 	}
 }

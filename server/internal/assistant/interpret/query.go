@@ -11,9 +11,11 @@ type Query struct {
 	Intent         oapi.Intent `json:"intent,omitempty"`
 	CommodityCodes []string    `json:"commodityCodes,omitempty"`
 	// IsGroup reports that CommodityCodes come from a group name such as "dairy".
-	IsGroup      bool    `json:"isGroup,omitempty"`
-	HorizonWeeks int     `json:"horizonWeeks,omitempty"`
-	Period       *Period `json:"period,omitempty"`
+	IsGroup      bool `json:"isGroup,omitempty"`
+	HorizonWeeks int  `json:"horizonWeeks,omitempty"`
+	// IsHorizonInMonths is the typed unit of the horizon, which "and 6?" refers to.
+	IsHorizonInMonths bool    `json:"isHorizonInMonths,omitempty"`
+	Period            *Period `json:"period,omitempty"`
 	// IsPast reports that the question is about past prices, not the forecast.
 	IsPast    bool      `json:"isPast,omitempty"`
 	Threshold Threshold `json:"threshold,omitzero"`
@@ -24,9 +26,17 @@ type Query struct {
 	Years      int             `json:"years,omitempty"`
 	Criterion  Criterion       `json:"criterion,omitempty"`
 	Assessment oapi.Assessment `json:"assessment,omitempty"`
+	// Quotation is the unit or currency in which the user wants to see prices.
+	Quotation Quotation `json:"quotation,omitzero"`
 	// SubjectCode is the commodity that the answer singled out, such as the
 	// first of a ranking. A follow-up that needs one commodity refers to it.
 	SubjectCode string `json:"subjectCode,omitempty"`
+}
+
+// Quotation is a unit or a currency without a price: "per kg", "in dollars".
+type Quotation struct {
+	Unit     oapi.Unit `json:"unit,omitempty"`
+	Currency string    `json:"currency,omitempty"`
 }
 
 // Period is an inclusive range of dates.
@@ -80,6 +90,7 @@ const (
 	CriterionExtremes    Criterion = "extremes"
 	CriterionSpread      Criterion = "spread"
 	CriterionAverage     Criterion = "average"
+	CriterionPriceOrder  Criterion = "priceOrder"
 )
 
 // ToInterpretation returns the part of the query that the API reports.

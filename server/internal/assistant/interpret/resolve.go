@@ -25,31 +25,25 @@ func usesHorizon(intent oapi.Intent) bool {
 // buildQuery fills a query of the predicted class from the entities in parsed.
 // What a follow-up leaves out comes from input.Previous.
 func buildQuery(parsed parsedText, class oapi.Intent, input Input) Query {
-	query := Query{Intent: class}
-	if class == intentFollowUp {
-		query.Intent = resolveFollowUpIntent(parsed, input.Previous)
-	}
-	if class == oapi.IntentHistory && hasOnlyFutureTime(parsed, input.Today) ||
-		class == oapi.IntentHelp && len(input.Previous.CommodityCodes) > 0 && asksForQuantile(parsed.getRequest()) {
-		query.Intent = oapi.IntentForecast
-	}
+	query := Query{Intent: resolveIntent(parsed, class, input)}
 	if query.Intent == oapi.IntentHelp || query.Intent == oapi.IntentUnsupported {
 		return query
 	}
 	var inherited Query
 	isContinued := query.resolveCommodities(parsed, input.Previous)
-	if isContinued || class == intentFollowUp || parsed.getRequest().at(0).hasConcept("continuation") {
+	if opener := parsed.getRequest().at(0); isContinued || class == intentFollowUp || opener.hasConcept("continuation") || opener.is("now") {
 		inherited = input.Previous
 	}
 	query.Intent = adjustToCommodityCount(query, parsed)
 	query.resolveTime(parsed, class, inherited, input.Today)
+	query.Quotation = cmp.Or(cmp.Or(listEntities[Quotation](parsed.getRequest())...), inherited.Quotation)
 
 	switch query.Intent {
 	case oapi.IntentProbability:
-		query.resolveThreshold(parsed, inherited, input.Markets)
+		query.resolveThreshold(parsed, inherited, findMarket(input.Markets, query.CommodityCodes))
 	case oapi.IntentAdvice:
 		if price, isFound := findPrice(parsed); isFound {
-			query.Threshold = newThreshold(price, query.CommodityCodes, input.Markets)
+			query.Threshold = newThreshold(price, findMarket(input.Markets, query.CommodityCodes))
 		}
 	case oapi.IntentReaction:
 		query.resolveShock(parsed, inherited, listDriverNames(input.Markets, query.CommodityCodes))
@@ -66,6 +60,22 @@ func buildQuery(parsed parsedText, class oapi.Intent, input Input) Query {
 		query.Assessment = findAssessment(parsed.getRequest())
 	}
 	return query
+}
+
+// resolveIntent applies what the classifier does not see: today's date and the previous query.
+func resolveIntent(parsed parsedText, class oapi.Intent, input Input) oapi.Intent {
+	request := parsed.getRequest()
+	switch {
+	case class == intentFollowUp:
+		return resolveFollowUpIntent(parsed, input.Previous)
+	case class == oapi.IntentHistory && hasOnlyFutureTime(parsed, input.Today),
+		class == oapi.IntentHelp && len(input.Previous.CommodityCodes) > 0 && asksForQuantile(request):
+		return oapi.IntentForecast
+	case class == oapi.IntentNews && input.Previous.Intent == oapi.IntentBriefing && request.hasConcept("in_document") && !request.hasConcept("news"):
+		return oapi.IntentBriefing
+	default:
+		return class
+	}
 }
 
 // hasOnlyFutureTime detects "oats in March": a date with no sign of the past is the

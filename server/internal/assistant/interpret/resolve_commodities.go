@@ -53,7 +53,7 @@ func (q *Query) readNamedCommodities(parsed parsedText) {
 func (p parsedText) findSubjects() tokenList {
 	tokens := removeOwnedCommodities(p.findSegment(commodityPlaceholder, groupPlaceholder))
 	isBackground := !slices.ContainsFunc(p.getRequest(), isSubject)
-	if enumeration := findLastEnumeration(tokens); isBackground && len(enumeration) > 0 && !tokens.hasConcept(groupPlaceholder) {
+	if enumeration := findLastEnumeration(tokens); isBackground && len(enumeration) > 0 && !tokens.hasConcept(groupPlaceholder, "compare") {
 		return enumeration
 	}
 	return tokens

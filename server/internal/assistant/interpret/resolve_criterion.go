@@ -15,8 +15,11 @@ func findCriterion(request tokenList, intent oapi.Intent) Criterion {
 	switch {
 	case intent == oapi.IntentForecast && request.hasConcept("bound", "uncertain", "stable"):
 		return CriterionUncertainty
-	case intent == oapi.IntentHistory && request.hasConcept("extreme"):
+	case intent == oapi.IntentForecast && request.hasConcept("extreme") && request.hasConcept("when", "which_month"),
+		intent == oapi.IntentHistory && request.hasConcept("extreme", pricePlaceholder):
 		return CriterionExtremes
+	case asksForPriceOrder(request, intent):
+		return CriterionPriceOrder
 	case intent == oapi.IntentHistory && request.hasConcept("average"):
 		return CriterionAverage
 	case intent != oapi.IntentRanking && request.hasConcept("spread"):
@@ -38,6 +41,15 @@ func findCriterion(request tokenList, intent oapi.Intent) Criterion {
 	default:
 		return ""
 	}
+}
+
+// asksForPriceOrder tells "which is cheaper?" from "which is getting cheaper?".
+func asksForPriceOrder(request tokenList, intent oapi.Intent) bool {
+	if request.hasWord("get", "gets", "getting", "become", "becomes", "becoming", "%") {
+		return false
+	}
+	return intent == oapi.IntentRanking && request.hasConcept("value_extreme") ||
+		intent == oapi.IntentComparison && request.hasConcept("value_extreme", "value_comparison")
 }
 
 // findAssessment returns the assessment that request names, if it names only one.

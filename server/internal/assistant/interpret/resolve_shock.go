@@ -6,6 +6,8 @@ import (
 	"slices"
 
 	"github.com/kljensen/snowball/english"
+
+	"sheaf/server/internal/analysis"
 )
 
 // genericTermWeight is the weight of a word that many driver names share, such
@@ -36,11 +38,37 @@ func (q *Query) resolveShock(parsed parsedText, inherited Query, driverNames []s
 		}
 	}
 	sign := cmp.Or(percent.sign, findShockSign(tokens, index), inheritedSign, inherited.ShockSign)
+	shockPct := cmp.Or(sign, 1) * percent.value
+	if isBaseCurrency(tokens, q.Driver) && shockPct > -100 {
+		sign, shockPct = -sign, analysis.ComputeChangePct(100+shockPct, 100)
+	}
 	if isFound {
-		q.ShockPct = new(cmp.Or(sign, 1) * percent.value)
+		q.ShockPct = &shockPct
 	} else {
 		q.ShockSign = sign
 	}
+}
+
+// isBaseCurrency reports whether driverName is the euro of "the dollar rises 10%
+// against the euro", which falls 9.1%.
+func isBaseCurrency(tokens tokenList, driverName string) bool {
+	index := slices.IndexFunc(tokens, func(t token) bool { return t.is("against", "versus") })
+	return index > 0 && tokens[:index].hasConcept(driverPlaceholder) &&
+		findDriver(tokens[:index], []string{driverName}) == "" && findDriver(tokens[index:], []string{driverName}) != ""
+}
+
+// hasSeveralShocks detects "if stocks fall 20% and energy rises 10%".
+func (p parsedText) hasSeveralShocks() bool {
+	tokens := p.findSegment(percentPlaceholder)
+	return len(listEntities[driverEntity](tokens)) > 1 && tokens.hasWord("and", "while", ",") && !tokens.hasWord("against", "versus")
+}
+
+// findUnmatchedDriver returns the only driver that the request mentions if query has none, or "".
+func (p parsedText) findUnmatchedDriver(query Query) string {
+	if drivers := listEntities[driverEntity](p.getRequest()); len(drivers) == 1 && query.Driver == "" {
+		return drivers[0].text
+	}
+	return ""
 }
 
 // findShockTokens returns the segment that states the shock. If that has several

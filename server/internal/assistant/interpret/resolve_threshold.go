@@ -9,7 +9,7 @@ import (
 )
 
 // resolveThreshold sets the price level of a probability question and its direction.
-func (q *Query) resolveThreshold(parsed parsedText, inherited Query, markets []Market) {
+func (q *Query) resolveThreshold(parsed parsedText, inherited Query, market Market) {
 	request := parsed.getRequest()
 	isBelow, hasDirection := findThresholdDirection(parsed)
 	percents := listEntities[percentEntity](request)
@@ -19,10 +19,10 @@ func (q *Query) resolveThreshold(parsed parsedText, inherited Query, markets []M
 		slices.Equal(inherited.CommodityCodes, q.CommodityCodes) || request.hasConcept("same")
 
 	switch {
-	case slices.ContainsFunc(request, func(t token) bool { return t.is("between") }) && !request.hasConcept("above", "below"):
+	case request.hasWord("between") && !request.hasConcept("above", "below"):
 		// A range is not a threshold, so the answer asks for one.
 	case hasPrice:
-		q.Threshold = newThreshold(price, q.CommodityCodes, markets)
+		q.Threshold = newThreshold(price, market)
 	case len(percents) > 0:
 		isBelow, hasDirection = percents[0].sign < 0 || request.hasConcept("down") || isBelow && !request.hasConcept("up"), true
 		q.Threshold.ChangePct = new(percents[0].value)
@@ -36,7 +36,27 @@ func (q *Query) resolveThreshold(parsed parsedText, inherited Query, markets []M
 	case canInherit:
 		q.Threshold = inherited.Threshold
 	}
-	q.Threshold.IsBelow = isBelow || !hasDirection && inherited.Threshold.IsBelow
+	switch {
+	case hasDirection:
+		q.Threshold.IsBelow = isBelow
+	case inherited.Intent == oapi.IntentProbability && !request.hasConcept("reach"):
+		q.Threshold.IsBelow = inherited.Threshold.IsBelow
+	default:
+		q.Threshold.IsBelow = isUnderLastPrice(q.Threshold, market) // "Will it hit 180?" from 200 asks about a fall.
+	}
+}
+
+func isUnderLastPrice(threshold Threshold, market Market) bool {
+	price, isConverted := analysis.ConvertPrice(threshold.Price, cmp.Or(threshold.Unit, market.Unit), market.Unit)
+	return isConverted && price > 0 && price < market.LastPrice
+}
+
+// findMarket returns the first of markets whose code is in codes, or the zero Market.
+func findMarket(markets []Market, codes []string) Market {
+	if index := slices.IndexFunc(markets, func(m Market) bool { return slices.Contains(codes, m.Code) }); index >= 0 {
+		return markets[index]
+	}
+	return Market{}
 }
 
 // findPrice prefers a price that follows a comparison, then any other price,
@@ -73,11 +93,7 @@ func findThresholdDirection(parsed parsedText) (isBelow, isFound bool) {
 
 // newThreshold decides whether "1.850" is 1850 or 1.85. The reading near the
 // commodity's last price wins; otherwise a price per kg, lb or bu is the small one.
-func newThreshold(price priceEntity, codes []string, markets []Market) Threshold {
-	var market Market
-	if index := slices.IndexFunc(markets, func(m Market) bool { return slices.Contains(codes, m.Code) }); index >= 0 {
-		market = markets[index]
-	}
+func newThreshold(price priceEntity, market Market) Threshold {
 	unit := cmp.Or(price.unit, market.Unit)
 	isPlausible := func(value float64) bool { return unit == market.Unit && !analysis.IsOutlier(market.LastPrice, value) }
 	isSmallUnit := unit == oapi.UnitKg || unit == oapi.UnitLb || unit == oapi.UnitBu

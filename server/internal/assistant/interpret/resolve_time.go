@@ -27,7 +27,7 @@ func (q *Query) resolveTime(parsed parsedText, class oapi.Intent, inherited Quer
 			break // Only "last week" or "week 52" in the request selects an earlier briefing.
 		}
 		canUseDate := isRequest || NeedsCommodity(q.Intent) && !segment.tokens.hasConcept("this_week")
-		isOtherTense := index > 0 && !q.IsPast && segment.tokens.hasConcept("past", "since")
+		isOtherTense := !q.IsPast && (segment.tokens.hasConcept("since") || index > 0 && segment.tokens.hasConcept("past"))
 		if canUseDate && !isOtherTense && q.readDates(segment.tokens, today) {
 			return
 		}
@@ -39,7 +39,29 @@ func (q *Query) resolveTime(parsed parsedText, class oapi.Intent, inherited Quer
 	isSameKind := q.Intent == inherited.Intent || usesHorizon(q.Intent) && usesHorizon(inherited.Intent) &&
 		q.Intent != oapi.IntentKeyDates && inherited.Intent != oapi.IntentKeyDates
 	if q.IsPast == inherited.IsPast && isSameKind {
-		q.HorizonWeeks, q.Period = inherited.HorizonWeeks, inherited.Period
+		q.HorizonWeeks, q.IsHorizonInMonths, q.Period = inherited.HorizonWeeks, inherited.IsHorizonInMonths, inherited.Period
+	}
+	if class == intentFollowUp {
+		q.readHorizonCount(parsed.getRequest())
+	}
+}
+
+func (q *Query) setHorizon(duration durationEntity) {
+	q.HorizonWeeks, q.IsHorizonInMonths = duration.countWeeks(), duration.monthCount > 0
+}
+
+// readHorizonCount takes the bare number of "and 26?" as a new horizon, unless
+// the intent has another use for a number.
+func (q *Query) readHorizonCount(request tokenList) {
+	const maxCount = 52
+	numbers := listEntities[numberEntity](request)
+	usesNumber := slices.Contains([]oapi.Intent{oapi.IntentProbability, oapi.IntentReaction, oapi.IntentAdvice}, q.Intent)
+	switch {
+	case q.HorizonWeeks == 0 || usesNumber || len(numbers) != 1 || numbers[0].value > maxCount:
+	case q.IsHorizonInMonths:
+		q.setHorizon(durationEntity{monthCount: numbers[0].value})
+	default:
+		q.setHorizon(durationEntity{dayCount: 7 * numbers[0].value})
 	}
 }
 
@@ -47,7 +69,7 @@ func isAboutPast(request tokenList, intent oapi.Intent, continuesPast bool) bool
 	switch intent {
 	case oapi.IntentHistory, oapi.IntentNews, oapi.IntentBriefing:
 		return true
-	case oapi.IntentComparison, oapi.IntentRanking:
+	case oapi.IntentComparison, oapi.IntentRanking, oapi.IntentDrivers:
 		hasPastMarker := request.hasConcept(pastDurationPlaceholder, "past", "since", "history")
 		return (hasPastMarker || continuesPast) && !request.hasConcept("future", "forecast")
 	default:
@@ -66,7 +88,7 @@ func (q *Query) readDuration(tokens tokenList, isRequest bool, today calendar.Da
 			q.Period = new(duration.resolvePastPeriod(today))
 			return true
 		case !q.IsPast && !duration.isPast:
-			q.HorizonWeeks = duration.countWeeks()
+			q.setHorizon(duration)
 			return true
 		}
 	}
@@ -80,7 +102,7 @@ func (q *Query) readDates(tokens tokenList, today calendar.Date) (isFound bool) 
 		return false
 	}
 	period := dates[len(dates)-1](today, q.IsPast)
-	isDeadline := slices.ContainsFunc(tokens, func(t token) bool { return t.is("before", "by", "until", "till") })
+	isDeadline := tokens.hasWord("before", "by", "until", "till")
 	switch {
 	case q.IsPast && len(dates) > 1:
 		if first := dates[0](today, true); first.Start.Before(period.Start) {

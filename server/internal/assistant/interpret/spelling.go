@@ -1,6 +1,7 @@
 package interpret
 
 import (
+	"cmp"
 	"math/bits"
 	"slices"
 	"strings"
@@ -9,10 +10,11 @@ import (
 )
 
 const (
-	minLengthForOneEdit  = 4
-	minLengthForTwoEdits = 7
-	minSplitLength       = 2
-	minFrequentPriority  = 30
+	minLengthForOneEdit      = 4
+	minLengthForTwoEdits     = 7
+	lettersPerRespellingEdit = 3
+	minSplitLength           = 2
+	minFrequentPriority      = 30
 )
 
 // speller corrects typos to known words. It never changes a dictionary word,
@@ -46,11 +48,11 @@ func (s *speller) addWord(word string, priority int) {
 // correctWord returns the nearest known or published word, or two words if a
 // space is missing, or else word itself.
 func (s *speller) correctWord(word string, publishedWords []string) []string {
-	if len(word) < minLengthForOneEdit || s.isKnown(word) || !isAlphabetic(word) ||
+	if len(word) < minLengthForOneEdit || s.isKnown(word) || s.isKnown(strings.TrimSuffix(word, "s")) || !isAlphabetic(word) ||
 		s.isInDictionary(word) || slices.Contains(publishedWords, word) {
 		return []string{word}
 	}
-	if nearest := s.findNearestWord(word, publishedWords, 1); nearest != "" {
+	if nearest := cmp.Or(s.findRespelling(word), s.findNearestWord(word, publishedWords, 1)); nearest != "" {
 		return []string{nearest}
 	}
 	for index := minSplitLength; index <= len(word)-minSplitLength; index++ {
@@ -80,26 +82,37 @@ func (s *speller) isFrequent(word string) bool {
 	return s.isKnown(word) && s.candidates[s.candidateIndexes[word]].priority >= minFrequentPriority
 }
 
-// findNearestWord returns the word of the highest priority within maxDistance
-// edits, or "". Published words have the highest priority.
+// findRespelling returns a known word with the same set of letters, or "". Swapped
+// and doubled letters are the most frequent typos: "wiat" is "wait", not "what".
+func (s *speller) findRespelling(word string) string {
+	return s.findCandidate(word, len(word)/lettersPerRespellingEdit, 0)
+}
+
+// findNearestWord returns a word within maxDistance edits, or "". It prefers publishedWords.
 func (s *speller) findNearestWord(word string, publishedWords []string, maxDistance int) string {
-	isNear := func(other string) bool {
-		return max(len(other)-len(word), len(word)-len(other)) <= maxDistance &&
-			edlib.OSADamerauLevenshteinDistance(word, other) <= maxDistance
-	}
-	if index := slices.IndexFunc(publishedWords, isNear); index >= 0 {
+	if index := slices.IndexFunc(publishedWords, func(other string) bool { return isWithinDistance(word, other, maxDistance) }); index >= 0 {
 		return publishedWords[index]
 	}
+	// One edit changes at most two bits of the mask, which excludes most candidates cheaply.
+	return s.findCandidate(word, maxDistance, 2*maxDistance)
+}
+
+// findCandidate returns the word of the highest priority within maxDistance
+// edits whose letter mask differs in at most maxMaskDistance bits, or "".
+func (s *speller) findCandidate(word string, maxDistance, maxMaskDistance int) string {
 	var best spellingCandidate
 	letterMask := computeLetterMask(word)
 	for _, candidate := range s.candidates {
-		// One edit changes at most two bits of the mask, which excludes most candidates cheaply.
-		canBeNear := bits.OnesCount32(letterMask^candidate.letterMask) <= 2*maxDistance
-		if canBeNear && candidate.priority > best.priority && isNear(candidate.word) {
+		if bits.OnesCount32(letterMask^candidate.letterMask) <= maxMaskDistance &&
+			candidate.priority > best.priority && isWithinDistance(word, candidate.word, maxDistance) {
 			best = candidate
 		}
 	}
 	return best.word
+}
+
+func isWithinDistance(word, other string, maxDistance int) bool {
+	return max(len(other)-len(word), len(word)-len(other)) <= maxDistance && edlib.OSADamerauLevenshteinDistance(word, other) <= maxDistance
 }
 
 func computeLetterMask(word string) (mask uint32) {
@@ -113,5 +126,6 @@ func computeLetterMask(word string) (mask uint32) {
 func IsOrdinaryWord(word string) bool {
 	vocabulary := loadModel().vocabulary
 	concepts, _ := vocabulary.concepts.matchStems(vocabulary.newTokens([]string{word}), 0)
-	return vocabulary.speller.isInDictionary(word) && !slices.Contains(concepts, "region")
+	isEnglish := vocabulary.speller.isInDictionary(word) || vocabulary.speller.isInDictionary(strings.TrimSuffix(word, "s"))
+	return isEnglish && !slices.Contains(concepts, "region")
 }

@@ -63,6 +63,10 @@ func (l tokenList) hasConcept(concepts ...string) bool {
 	return slices.ContainsFunc(l, func(t token) bool { return t.hasConcept(concepts...) })
 }
 
+func (l tokenList) hasWord(texts ...string) bool {
+	return slices.ContainsFunc(l, func(t token) bool { return t.is(texts...) })
+}
+
 func (l tokenList) joinText() string {
 	texts := make([]string, len(l))
 	for index, token := range l {

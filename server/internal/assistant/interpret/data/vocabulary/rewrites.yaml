@@ -4,7 +4,7 @@ what: wat, wot, wut, wht
 where is: wheres
 how is: hows
 how: hw
-why: y is, wy, how come, for what reason, for which reason
+why: y is, wy, how come, for what reason, for which reason, how comes, how comes it, how is it that, to what is due, how does it come, where does it come by, whereby
 when is: whens
 i am: im
 i have: ive
@@ -121,3 +121,14 @@ p75: p seventy five, p 75
 twelve: a dozen
 from abroad: from turkey, in turkey, to turkey
 wheat forecast: wht fcst, wht forecast
+dairy news: diary news
+dairy prices: diary prices
+dairy forecast: diary forecast
+dairy outlook: diary outlook
+buy now or: by now or
+buy or: by or
+rises: grind higher, grinds higher, grinding higher
+falls: grind lower, grinds lower, grinding lower
+what has got: what is got
+exports: exportation, exportations
+imports: importation, importations
