@@ -9,5 +9,9 @@ linters:
     - unparam
   exclusions:
     presets: [std-error-handling]
+    rules:
+      # These functions of providerclient close the body of the response that they get.
+      - linters: [bodyclose]
+        source: '(Decode\[.+\]|ReadPDF|RequireNoContent)\(|a\.client\.Publish'
 formatters:
   enable: [gofmt]

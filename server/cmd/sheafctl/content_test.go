@@ -58,7 +58,7 @@ func TestNewsPublish_DuplicateURLNamesBothRows(t *testing.T) {
 	f := newFixture(t)
 	f.replaceInFile("news.csv", "spring-rain", "wheat-tenders")
 
-	assert.Regexp(t, `news.csv, row 3, column D \(url\), .*: duplicates row 2`, f.requireFailure("news publish news.csv"))
+	assert.Regexp(t, `news.csv, row 3, column D \(url\), .*: is also the url of row 2`, f.requireFailure("news publish news.csv"))
 }
 
 func TestNewsWithdraw_ByURL(t *testing.T) {
