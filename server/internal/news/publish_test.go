@@ -92,7 +92,7 @@ func TestPublishNews_RejectsWholeBatchWithInvalidItem(t *testing.T) {
 		`url: "https://[" is not an http or https URL`:               setURL("https://["),
 		"url: contains a user name or password":                      setURL("https://user@example.com"),
 		"url: has 2020 bytes; the limit is 2000":                     setURL("https://example.com/" + strings.Repeat("é", 1000)),
-		"url: duplicates items[0].url with different content":        setURL(validItem.URL),
+		"url: is also the url of items[0], which has other content":  setURL(validItem.URL),
 
 		"headline: is blank": func(item *oapi.NewsItemInput) { item.Headline = " \n" },
 		"publishedAt: 2026-03-30T09:06:00Z is in the future": func(item *oapi.NewsItemInput) { item.PublishedAt = now.Add(6 * time.Minute) },

@@ -37,7 +37,7 @@ func validateItems(items []oapi.NewsItemInput, knownCodes []string, now time.Tim
 			indexByURL[item.URL] = index
 			validateURL(&violations, field+"url", item.URL)
 		} else if !reflect.DeepEqual(toRow(item), toRow(items[firstIndex])) {
-			violations.Add(field+"url", "duplicates items[%d].url with different content", firstIndex)
+			violations.Add(field+"url", "is also the url of items[%d], which has other content", firstIndex)
 		}
 
 		if item.PublishedAt.After(now.Add(maxClockSkew)) {
