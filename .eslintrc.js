@@ -16,7 +16,7 @@ module.exports = {
       },
     },
     {
-      files: ['*.mjs'],
+      files: ['*.mjs', '*.cjs'],
       env: { node: true },
       parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
     },
