@@ -1,6 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 
 import { maxFontScales, typography, useTheme } from '../theme';
+import FittedText from './FittedText';
 
 /**
  * `variant` is a key of `typography`. `color` is a key or a value of the theme's
@@ -15,8 +16,9 @@ const AppText = ({
   ...textProps
 }) => {
   const { colors } = useTheme();
+  const TextComponent = textProps.adjustsFontSizeToFit ? FittedText : Text;
   return (
-    <Text
+    <TextComponent
       maxFontSizeMultiplier={maxFontScales.content}
       style={[
         typography[variant],

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../theme';
@@ -8,12 +8,11 @@ import HeaderGradient from './HeaderGradient';
 const HeaderSurface = ({ style, children }) => {
   const insets = useSafeAreaInsets();
   return (
-    <View
+    <HeaderGradient
       style={[styles.surface, { paddingTop: insets.top + spacing.sm }, style]}
     >
-      <HeaderGradient style={StyleSheet.absoluteFill} />
       {children}
-    </View>
+    </HeaderGradient>
   );
 };
 

@@ -33,7 +33,6 @@ const ScreenHeader = ({ title, subtitle, onBack, actions, children }) => {
             color="onHeader"
             numberOfLines={1}
             adjustsFontSizeToFit
-            minimumFontScale={0.75}
             {...textProps}
           >
             {title}

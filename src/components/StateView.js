@@ -5,7 +5,10 @@ import AppText from './AppText';
 import Button from './Button';
 import IconTile from './IconTile';
 
-/** Fills its parent with an empty or error state, and scrolls if it overflows. */
+/**
+ * Fills its parent with an empty or error state, and scrolls if it overflows.
+ * Inside a list, set `scrollEnabled` to false, or it can take the pull to refresh.
+ */
 const StateView = ({
   icon,
   tone,

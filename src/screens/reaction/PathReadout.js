@@ -11,7 +11,7 @@ import {
   formatPriceUnit,
 } from '../../format';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { spacing } from '../../theme';
+import { spacing, typography } from '../../theme';
 
 const PathReadout = ({
   snapPoint: { date, points },
@@ -50,7 +50,7 @@ const PathReadout = ({
           style={styles.price}
         >
           {formatValue(points.shifted?.value)}
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" style={styles.unit}>
             {` ${formatPriceUnit(commodity)}`}
           </AppText>
         </AppText>
@@ -87,4 +87,6 @@ const styles = StyleSheet.create({
   },
   column: { alignItems: 'flex-start', gap: 2, marginBottom: 6 },
   price: { flexShrink: 1 },
+  // Android applies a nested text's `lineHeight` to the whole line.
+  unit: { lineHeight: typography.metric.lineHeight },
 });

@@ -47,6 +47,7 @@ const ConversationList = ({ query, onOpen, onAsk }) => {
             message={t('history.empty.message')}
             actionLabel={t('history.empty.action')}
             onAction={onAsk}
+            scrollEnabled={false}
           />
         )
       }

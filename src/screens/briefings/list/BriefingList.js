@@ -29,6 +29,7 @@ const BriefingList = ({ query, briefings }) => {
           icon="file-document-outline"
           title={t('list.empty.title')}
           message={t('list.empty.message')}
+          scrollEnabled={false}
         />
       }
       contentContainerStyle={styles.content}

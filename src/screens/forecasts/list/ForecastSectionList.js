@@ -61,6 +61,7 @@ const ForecastSectionList = ({
         icon="chart-timeline-variant"
         title={t('list.empty.title')}
         message={t('list.empty.message')}
+        scrollEnabled={false}
       />
     ) : (
       <StateView
@@ -69,6 +70,7 @@ const ForecastSectionList = ({
         message={t('list.noMatch.message')}
         actionLabel={t('list.noMatch.action')}
         onAction={onClearSearch}
+        scrollEnabled={false}
       />
     );
 
