@@ -53,6 +53,16 @@ describe('the banner', () => {
     ).toBeOnTheScreen();
   });
 
+  test('gains the date when midnight passes on an open screen', async () => {
+    await relaunchOfflineAt(new Date(2027, 0, 4, 23, 59, 30));
+
+    await flushAsyncWork(() => jest.advanceTimersByTimeAsync(60_000));
+
+    expect(
+      screen.getByText('Offline – data as of 4 Jan, 09:30.'),
+    ).toBeOnTheScreen();
+  });
+
   test('is hidden while reachability is unknown', async () => {
     app.server.faults.timeout = true;
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '../format';
+import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useIsOffline } from '../hooks/useIsOffline';
 import Notice from './Notice';
 
@@ -8,12 +9,13 @@ import Notice from './Notice';
 const OfflineBanner = ({ query, style }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const now = useCurrentTime();
   const { data, error, fulfilledTimeStamp, isFetching, refetch } = query;
   if (!data || !fulfilledTimeStamp) {
     return null;
   }
 
-  const time = formatDateTime(fulfilledTimeStamp);
+  const time = formatDateTime(fulfilledTimeStamp, now);
   if (isOffline) {
     return (
       <Notice

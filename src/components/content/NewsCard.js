@@ -16,12 +16,15 @@ export const ASSESSMENT_STYLES = {
   neutral: { tone: 'neutral', icon: 'trending-neutral' },
 };
 
-/** A news `item` that opens its article. Below a day heading, set `showsDate` to false. */
-const NewsCard = ({ item, showsDate = true }) => {
-  const { t } = useTranslation('forecasts');
+/**
+ * A news `item` that opens its article. With `now`, an item of another day shows
+ * its date; omit it below a day heading.
+ */
+const NewsCard = ({ item, now }) => {
+  const { t } = useTranslation('news');
   const navigation = useNavigation();
-  const time = showsDate
-    ? formatDateTime(item.publishedAt)
+  const time = now
+    ? formatDateTime(item.publishedAt, now)
     : formatTime(item.publishedAt);
 
   return (

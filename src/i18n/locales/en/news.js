@@ -1,4 +1,5 @@
 export default {
+  assessments: { bullish: 'Bullish', bearish: 'Bearish', neutral: 'Neutral' },
   feed: {
     subject: 'the news',
     subtitle: 'Assessed for your markets',

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import NewsCard from '../../../components/content/NewsCard';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { spacing } from '../../../theme';
 import TruncatedList from './TruncatedList';
 
@@ -12,6 +13,7 @@ const MAX_ITEM_COUNT = 5;
 
 const BriefingNews = ({ items }) => {
   const { t } = useTranslation('briefings');
+  const now = useCurrentTime();
   if (items.length === 0) {
     return (
       <Card title={t('parts.news')}>
@@ -27,7 +29,7 @@ const BriefingNews = ({ items }) => {
       <TruncatedList
         items={items}
         maxCount={MAX_ITEM_COUNT}
-        renderItem={item => <NewsCard key={item.id} item={item} />}
+        renderItem={item => <NewsCard key={item.id} item={item} now={now} />}
       />
     </>
   );

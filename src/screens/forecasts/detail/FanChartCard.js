@@ -6,13 +6,13 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import FanChart from '../../../components/charts/FanChart';
 import { getHorizonPoint } from '../../../components/charts/model/fanSeries';
-import Divider from '../../../components/Divider';
 import TextLink from '../../../components/TextLink';
 import {
   formatDateTime,
   formatPercent,
   formatRecentDate,
 } from '../../../format';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { spacing } from '../../../theme';
 import HorizonSelector from '../../../components/HorizonSelector';
 import ChartGuideSheet from './ChartGuideSheet';
@@ -26,6 +26,7 @@ const FanChartCard = ({
   ...chartProps
 }) => {
   const { t } = useTranslation('forecasts');
+  const now = useCurrentTime();
   const [visibleSheet, setVisibleSheet] = useState(null);
   const closeSheet = () => setVisibleSheet(null);
   const horizon = getHorizonPoint(forecast, horizonWeeks);
@@ -43,23 +44,23 @@ const FanChartCard = ({
         value={horizonWeeks}
         onChange={onHorizonChange}
       />
-      <View style={styles.row}>
-        <AppText variant="caption" color="textSecondary">
-          {t('detail.horizonChange', {
-            change: formatPercent(horizon.changePct),
-            date: formatRecentDate(horizon.date),
-          })}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {t('detail.updated', { time: formatDateTime(forecast.asOf) })}
-        </AppText>
-      </View>
-      <View>
-        <Divider />
-        <View style={styles.row}>
+      <View style={styles.footer}>
+        <View style={styles.captions}>
+          <AppText variant="captionStrong">
+            {t('detail.horizonChange', {
+              change: formatPercent(horizon.changePct),
+              date: formatRecentDate(horizon.date),
+            })}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t('detail.updated', { time: formatDateTime(forecast.asOf, now) })}
+          </AppText>
+        </View>
+        <View style={styles.links}>
           <TextLink
             icon="help-circle-outline"
-            label={t('guide.title')}
+            label={t('guide.open')}
+            aria-label={t('guide.title')}
             onPress={() => setVisibleSheet('guide')}
           />
           <TextLink
@@ -86,11 +87,19 @@ const FanChartCard = ({
 export default FanChartCard;
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingTop: 14, paddingBottom: 2 },
-  row: {
+  card: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: 6 },
+  footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  captions: { flexShrink: 1 },
+  links: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     columnGap: spacing.md,
   },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import NewsCard from '../../../components/content/NewsCard';
 import SectionLabel from '../../../components/SectionLabel';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useNews } from '../../../hooks/useNews';
 import { flattenPages } from '../../../store/pagination';
 
@@ -11,6 +12,7 @@ const MAX_ITEM_COUNT = 3;
 
 const LatestNews = ({ commodityCode }) => {
   const { t } = useTranslation('forecasts');
+  const now = useCurrentTime();
   const navigation = useNavigation();
   const { currentData: feed } = useNews({ commodityCode });
   const items = feed ? flattenPages(feed) : [];
@@ -22,7 +24,7 @@ const LatestNews = ({ commodityCode }) => {
     <>
       <SectionLabel>{t('detail.latestNews')}</SectionLabel>
       {items.slice(0, MAX_ITEM_COUNT).map(item => (
-        <NewsCard key={item.id} item={item} />
+        <NewsCard key={item.id} item={item} now={now} />
       ))}
       {items.length > MAX_ITEM_COUNT && (
         <Button

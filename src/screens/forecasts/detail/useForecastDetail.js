@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
 
 import { ERROR_KIND } from '../../../api/ApiError';
 import { useCommodity } from '../../../hooks/useCommodities';
@@ -6,6 +7,17 @@ import { useLatestForecasts } from '../../../hooks/useLatestForecasts';
 import { useGetForecastQuery } from '../../../store/endpoints/forecasts';
 
 const UNKNOWN_COMMODITY_ERROR = { kind: ERROR_KIND.notEntitled };
+
+/** A copy that was the latest when it was cached is superseded once a later list omits it. */
+const useUnlistedForecast = (forecastQuery, listQuery) => {
+  const { currentData: forecast, fulfilledTimeStamp } = forecastQuery;
+  const isListNewer = listQuery.fulfilledTimeStamp > fulfilledTimeStamp;
+  return useMemo(
+    () =>
+      forecast && isListNewer ? { ...forecast, isSuperseded: true } : forecast,
+    [forecast, isListNewer],
+  );
+};
 
 /**
  * Returns a query result whose `currentData` is `{commodity, forecast}`, with no
@@ -23,9 +35,10 @@ export const useForecastDetail = ({ commodityCode, forecastId }) => {
   const forecastQuery = useGetForecastQuery(
     needsRequest ? forecastId : skipToken,
   );
+  const unlistedForecast = useUnlistedForecast(forecastQuery, listQuery);
 
   const sourceQuery = needsRequest ? forecastQuery : listQuery;
-  const forecast = needsRequest ? forecastQuery.currentData : latestForecast;
+  const forecast = needsRequest ? unlistedForecast : latestForecast;
   const commodity = useCommodity(forecast?.commodityCode ?? commodityCode);
   const isLoaded = Boolean(sourceQuery.currentData);
   const data = isLoaded && commodity ? { commodity, forecast } : undefined;

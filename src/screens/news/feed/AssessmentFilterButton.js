@@ -18,7 +18,7 @@ const AssessmentFilterButton = ({ value, onChange }) => {
     },
     ...Object.entries(ASSESSMENT_STYLES).map(([assessment, { icon }]) => ({
       value: assessment,
-      label: t(`forecasts:assessments.${assessment}`),
+      label: t(`assessments.${assessment}`),
       subtitle: t(`filters.meanings.${assessment}`),
       icon,
     })),

@@ -23,7 +23,7 @@ const NewsList = ({ query, items, isFiltered, onClearFilter }) => {
     return (
       <View style={styles.item}>
         {isFirstOfDay && <SectionLabel style={styles.day}>{day}</SectionLabel>}
-        <NewsCard item={item} showsDate={false} />
+        <NewsCard item={item} />
       </View>
     );
   };
@@ -35,12 +35,14 @@ const NewsList = ({ query, items, isFiltered, onClearFilter }) => {
       message={t('feed.noMatch.message')}
       actionLabel={t('feed.noMatch.action')}
       onAction={onClearFilter}
+      scrollEnabled={false}
     />
   ) : (
     <StateView
       icon="newspaper-variant-outline"
       title={t('feed.empty.title')}
       message={t('feed.empty.message')}
+      scrollEnabled={false}
     />
   );
 
