@@ -235,6 +235,19 @@ describe('restoring', () => {
     expect(Object.keys(await readStoredValues(app))).toEqual(['store/device']);
   });
 
+  test.each([
+    ['is not a boolean', '"isAppLockEnabled":null'],
+    ['is missing', '"unknownSetting":true'],
+  ])('starts signed out if the app lock setting %s', async (_name, field) => {
+    const app = await relaunchOffline(await launchStore(), {
+      beforeLaunch: corruptValues(/device/, text =>
+        text.replace('"isAppLockEnabled":false', field),
+      ),
+    });
+
+    expect(app.select(selectSessionStatus)).toBe('signedOut');
+  });
+
   test('starts signed out, and reports it, if the storage is unreadable', async () => {
     const error = new Error('database disk image is malformed');
 

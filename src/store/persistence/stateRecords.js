@@ -11,9 +11,12 @@ import {
   toStoredQueries,
 } from './storedQueries';
 
-/** One record holds both, so that corruption cannot drop the app lock alone. */
+/**
+ * One record holds the settings and the session, and `isAppLockEnabled` has no
+ * fallback, so that corruption cannot drop the app lock and keep the user.
+ */
 const deviceSchema = z.object({
-  settings: settingsSchema,
+  settings: settingsSchema.extend({ isAppLockEnabled: z.boolean() }),
   user: zUser.nullable(),
   isExpired: z.boolean(),
 });
