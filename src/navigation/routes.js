@@ -54,11 +54,10 @@ const TAB_DEFINITIONS = [
   },
 ];
 
-/** The tabs whose root route is registered, each with that route. */
 export const TABS = TAB_DEFINITIONS.map(tab => ({
   ...tab,
   rootRoute: ROUTES.find(route => route.name === tab.rootRouteName),
-})).filter(tab => tab.rootRoute);
+}));
 
 /** Every tab's stack has these routes, so Back returns to the screen that opened one. */
 export const DETAIL_ROUTES = ROUTES.filter(route =>

@@ -23,7 +23,6 @@ export default {
     toolCount_one: '{{count}} tool',
     toolCount_other: '{{count}} tools',
     markets: 'Markets',
-    included: 'Included',
     note: 'Your provider sets your access. Contact them to add a market or a tool.',
   },
   email: 'Signed in as',
