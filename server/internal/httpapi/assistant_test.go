@@ -36,6 +36,15 @@ func TestAskAssistant_DisablesCompressionAndProxyBuffering(t *testing.T) {
 	assert.Equal(t, "start", stream.ReadAllEvents()[0].Name)
 }
 
+func TestAskAssistant_StreamsToClientWithoutGzip(t *testing.T) {
+	t.Parallel()
+	client := newAssistantFixture(t).client.WithHeader("Accept-Encoding", "identity")
+
+	events := client.OpenStream(http.MethodPost, askPath, newAskRequest("hello")).ReadAllEvents()
+
+	assert.Equal(t, "done", events[len(events)-1].Name)
+}
+
 func TestAskAssistant_UsesNumberFormat(t *testing.T) {
 	t.Parallel()
 	request := newAskRequest("wheat forecast")

@@ -106,7 +106,15 @@ func compressJSON(next http.Handler) (http.Handler, error) {
 	if err != nil {
 		return nil, fmt.Errorf("configure compression: %w", err)
 	}
-	return wrapHandler(next), nil
+	compressingHandler := wrapHandler(next)
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		// gin.Context.Stream needs http.CloseNotifier, which gzhttp hides if the client does not accept gzip.
+		if r.URL.Path == "/assistant/ask" || r.URL.Path == "/notifications/stream" {
+			next.ServeHTTP(w, r)
+			return
+		}
+		compressingHandler.ServeHTTP(w, r)
+	}), nil
 }
 
 // acceptsGzip reports whether Accept-Encoding lists gzip with a non-zero weight.

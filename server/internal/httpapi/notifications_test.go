@@ -70,6 +70,16 @@ func TestStreamNotifications_DeliversBriefingPublishedOnPeer(t *testing.T) {
 	assert.Equal(t, 14, *notification.IsoWeek)
 }
 
+func TestStreamNotifications_StreamsToClientWithoutGzip(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	stream := server.SignInNewUser("WHEAT").WithHeader("Accept-Encoding", "identity").OpenStream(http.MethodGet, "/notifications/stream", nil)
+
+	publishNotifiedForecasts(server, "WHEAT")
+
+	assert.Equal(t, oapi.NotificationKindForecast, readNotification(t, stream).Kind)
+}
+
 func TestStreamNotifications_ResumesAfterId(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
