@@ -55,6 +55,7 @@ type Answer struct {
 func (a Answer) RestrictTo(principal account.Principal) Answer {
 	if !hasEntitlements(principal, a.Entitlements) {
 		a.Text, a.Chart, a.Sources, a.Suggestions = notEntitledText, nil, []oapi.AnswerSource{}, []string{}
+		a.Label = intentHandlers[a.Interpretation.Intent].label // The full label can hold a level derived from the last price.
 	}
 	return a
 }

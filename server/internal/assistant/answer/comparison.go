@@ -24,7 +24,7 @@ func (c *composer) composeComparison(ctx context.Context) error {
 	if len(c.subjects) == 1 {
 		return c.composeForecast(ctx)
 	}
-	if c.query.Criterion == interpret.CriterionPriceOrder && !hasSpread(c.subjects) {
+	if c.query.Criterion.IsPriceOrder() && !hasSpread(c.subjects) {
 		c.orderByPrice()
 		return nil
 	}
@@ -53,7 +53,7 @@ func (c *composer) composeComparison(ctx context.Context) error {
 }
 
 func (c *composer) asksForSpread() bool {
-	return c.query.Criterion == interpret.CriterionSpread || c.query.Criterion == interpret.CriterionPriceOrder
+	return c.query.Criterion == interpret.CriterionSpread || c.query.Criterion.IsPriceOrder()
 }
 
 func (c *composer) addForecastMoves(targets []target) {

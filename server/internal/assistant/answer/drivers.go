@@ -30,9 +30,7 @@ func (c *composer) composeDrivers(context.Context) error {
 		return nil
 	}
 
-	if c.result.UnmatchedDriver != "" {
-		c.addUnmatchedDriver(s)
-	}
+	c.addUnmatchedDriver(s)
 	leading := drivers[0]
 	if named := findInSlice(drivers, func(driver oapi.Driver) bool { return driver.Name == c.query.Driver }); named != nil {
 		leading = *named
@@ -58,8 +56,12 @@ func (c *composer) composeDrivers(context.Context) error {
 	return nil
 }
 
+// addUnmatchedDriver says so if the question mentions a driver that no driver's name contains.
 func (c *composer) addUnmatchedDriver(s subject) {
-	c.addSentence("The %s forecast has no driver called “%s”.", s.getInlineName(), c.result.UnmatchedDriver)
+	names := strings.ToLower(joinList(mapSlice(s.forecast.Drivers, getDriverName)))
+	if !strings.Contains(names, c.result.UnmatchedDriver) {
+		c.addSentence("The %s forecast has no driver called “%s”.", s.getInlineName(), c.result.UnmatchedDriver)
+	}
 }
 
 // addOtherDrivers names the drivers that support leading, then those that oppose it.

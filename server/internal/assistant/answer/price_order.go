@@ -2,17 +2,18 @@ package answer
 
 import (
 	"sheaf/server/internal/analysis"
+	"sheaf/server/internal/assistant/interpret"
 	"sheaf/server/internal/oapi"
 )
 
 // orderByPrice answers "which is cheaper?" with the last prices, or with the
 // medians at the query's time. It converts them to the unit of the first subject.
 func (c *composer) orderByPrice() {
-	base, basis := c.subjects[0], "At the last prices of the forecasts"
+	base, basis := c.subjects[0], "The last prices"
 	prices := mapSlice(c.subjects, func(s subject) float64 { return s.forecast.LastPrice })
 	if c.hasTime() {
 		targets := c.selectTargets(analysis.PathChangeWeeks)
-		basis, prices = "At the medians for "+c.formatDate(targets[0].Date), mapSlice(targets, func(t target) float64 { return t.P50 })
+		basis, prices = "The median forecasts for "+c.formatDate(targets[0].Date), mapSlice(targets, func(t target) float64 { return t.P50 })
 	}
 	var bars []oapi.ChartPoint
 	for index, s := range c.subjects {
@@ -23,9 +24,13 @@ func (c *composer) orderByPrice() {
 			c.addSentence("%s, which I can’t compare with %s.", s.describeQuotation(), base.formatUnit())
 		}
 	}
-	bars = sortDescending(bars, func(bar oapi.ChartPoint) float64 { return -bar.Y })
+	sign, order := 1.0, "most to the least"
+	if c.query.Criterion == interpret.CriterionLowestPrice {
+		sign, order = -1, "least to the most"
+	}
+	bars = sortDescending(bars, func(bar oapi.ChartPoint) float64 { return sign * bar.Y })
 
-	c.addSentence("%s, from the cheapest to the dearest:", basis)
+	c.addSentence("%s, from the %s expensive:", basis, order)
 	for _, bar := range bars {
 		c.addListItem("%s: %s", bar.X, c.formatKeyPrice(bar.Y, base))
 	}

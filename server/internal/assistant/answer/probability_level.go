@@ -57,11 +57,11 @@ func (c *composer) resolveTypedPrice(s subject) (priceLevel, bool) {
 		c.askQuestion("Which unit do you mean?", c.formatLevelOption(threshold.Price, s, unit), c.formatLevelOption(threshold.Price, s, s.Unit))
 		return priceLevel{}, false
 	}
-	level := priceLevel{price: price, priceText: c.formatTypedNumber(price, s.PriceDecimals) + " " + s.formatUnit()}
+	shownPrice, origin := price, ""
 	if price != threshold.Price {
-		level.origin = " (" + c.formatTypedPrice(threshold.Price, s, threshold.Unit) + ")"
+		shownPrice, origin = analysis.Round(price, s.PriceDecimals+1), " ("+c.formatTypedPrice(threshold.Price, s, threshold.Unit)+")"
 	}
-	return level, true
+	return priceLevel{price, c.formatTypedNumber(shownPrice, s.PriceDecimals) + " " + s.formatUnit(), origin}, true
 }
 
 func (c *composer) newDerivedLevel(s subject, price float64, origin string) priceLevel {

@@ -63,3 +63,11 @@ func TestProbability_TakesMissingDirectionFromLastPrice(t *testing.T) {
 		assert.Contains(t, f.askQuestions(question).Text, expected)
 	}
 }
+
+func TestProbability_WithholdsDerivedLevelFromLabelAfterRevocation(t *testing.T) {
+	f := newForecastFixture(t)
+	composed := f.askQuestions("chance wheat rises 10%")
+	f.principal.Entitlements = []string{"CORN"}
+
+	assert.Equal(t, "Probability", composed.RestrictTo(f.principal).Label)
+}

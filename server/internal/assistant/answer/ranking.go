@@ -29,7 +29,7 @@ func (c *composer) composeRanking(ctx context.Context) error {
 	if len(c.subjects) == 1 {
 		return c.composeForecast(ctx)
 	}
-	if c.query.Criterion == interpret.CriterionPriceOrder {
+	if c.query.Criterion.IsPriceOrder() {
 		c.orderByPrice()
 		return nil
 	}

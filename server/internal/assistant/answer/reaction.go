@@ -73,7 +73,7 @@ func (c *composer) requireDriver(s subject, driverNames []string) bool {
 		return false
 	case c.query.Driver != "":
 		c.addSentence("Your provider hasn’t published how the %s price reacts to %s.", s.getInlineName(), formatInlineDriver(c.query.Driver))
-	case c.result.UnmatchedDriver != "":
+	default:
 		c.addUnmatchedDriver(s)
 	}
 	c.askQuestion("For "+s.getInlineName()+" I can change "+joinList(mapSlice(driverNames, formatInlineDriver))+". Which driver do you mean?", driverNames...)

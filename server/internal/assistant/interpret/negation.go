@@ -24,8 +24,8 @@ func splitNegatedClauses(tokens tokenList) (remaining, negated tokenList) {
 	if !hasAnyConcept(remaining) {
 		return tokens, nil
 	}
-	if subjects := findLastEnumeration(negated); negatesIntentOnly(remaining, negated) {
-		return slices.Concat(subjects, tokenList{{text: "."}}, remaining), nil
+	if negatesIntentOnly(remaining, negated) {
+		return slices.Concat(findLastEnumeration(negated), tokenList{{text: "."}}, remaining), nil
 	}
 	return remaining, negated
 }

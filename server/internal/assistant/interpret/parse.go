@@ -128,3 +128,11 @@ func listEntities[E any](tokens tokenList) []E {
 	}
 	return entities
 }
+
+// findFirstEntity returns the first entity of type E in tokens, or the zero value.
+func findFirstEntity[E any](tokens tokenList) (entity E) {
+	if entities := listEntities[E](tokens); len(entities) > 0 {
+		return entities[0]
+	}
+	return entity
+}

@@ -82,16 +82,22 @@ type Criterion string
 
 // The criteria. The zero value asks for an overview.
 const (
-	CriterionRise        Criterion = "rise"
-	CriterionFall        Criterion = "fall"
-	CriterionMovement    Criterion = "movement"
-	CriterionUncertainty Criterion = "uncertainty"
-	CriterionStability   Criterion = "stability"
-	CriterionExtremes    Criterion = "extremes"
-	CriterionSpread      Criterion = "spread"
-	CriterionAverage     Criterion = "average"
-	CriterionPriceOrder  Criterion = "priceOrder"
+	CriterionRise         Criterion = "rise"
+	CriterionFall         Criterion = "fall"
+	CriterionMovement     Criterion = "movement"
+	CriterionUncertainty  Criterion = "uncertainty"
+	CriterionStability    Criterion = "stability"
+	CriterionExtremes     Criterion = "extremes"
+	CriterionSpread       Criterion = "spread"
+	CriterionAverage      Criterion = "average"
+	CriterionLowestPrice  Criterion = "lowestPrice"
+	CriterionHighestPrice Criterion = "highestPrice"
 )
+
+// IsPriceOrder reports whether the criterion compares price levels instead of changes.
+func (c Criterion) IsPriceOrder() bool {
+	return c == CriterionLowestPrice || c == CriterionHighestPrice
+}
 
 // ToInterpretation returns the part of the query that the API reports.
 func (q Query) ToInterpretation(today calendar.Date) oapi.Interpretation {

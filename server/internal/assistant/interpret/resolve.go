@@ -36,7 +36,7 @@ func buildQuery(parsed parsedText, class oapi.Intent, input Input) Query {
 	}
 	query.Intent = adjustToCommodityCount(query, parsed)
 	query.resolveTime(parsed, class, inherited, input.Today)
-	query.Quotation = cmp.Or(cmp.Or(listEntities[Quotation](parsed.getRequest())...), inherited.Quotation)
+	query.Quotation = cmp.Or(findFirstEntity[Quotation](parsed.getRequest()), inherited.Quotation)
 
 	switch query.Intent {
 	case oapi.IntentProbability:
@@ -97,11 +97,13 @@ func asksForQuantile(request tokenList) bool {
 func resolveFollowUpIntent(parsed parsedText, previous Query) oapi.Intent {
 	hasTime := parsed.hasConcept(durationPlaceholder, datePlaceholder)
 	isPast := parsed.hasConcept(pastDurationPlaceholder) || hasTime && parsed.hasConcept("past", "since")
+	number := findFirstEntity[numberEntity](parsed.getRequest())
 	isPrevious := func(intents ...oapi.Intent) bool { return slices.Contains(intents, previous.Intent) }
 	switch {
 	case !hasAnyConcept(parsed.getRequest()):
 		return oapi.IntentUnsupported
-	case parsed.hasConcept(pricePlaceholder) && !isPrevious(oapi.IntentAdvice, oapi.IntentReaction):
+	case parsed.hasConcept(pricePlaceholder) && !isPrevious(oapi.IntentAdvice, oapi.IntentReaction),
+		number.value > maxHorizonCount && isPrevious(oapi.IntentForecast):
 		return oapi.IntentProbability
 	case parsed.hasConcept(percentPlaceholder) && parsed.hasConcept(driverPlaceholder):
 		return oapi.IntentReaction

@@ -18,8 +18,10 @@ func findCriterion(request tokenList, intent oapi.Intent) Criterion {
 	case intent == oapi.IntentForecast && request.hasConcept("extreme") && request.hasConcept("when", "which_month"),
 		intent == oapi.IntentHistory && request.hasConcept("extreme", pricePlaceholder):
 		return CriterionExtremes
+	case asksForPriceOrder(request, intent) && request.hasWord("cheaper", "cheapest"):
+		return CriterionLowestPrice
 	case asksForPriceOrder(request, intent):
-		return CriterionPriceOrder
+		return CriterionHighestPrice
 	case intent == oapi.IntentHistory && request.hasConcept("average"):
 		return CriterionAverage
 	case intent != oapi.IntentRanking && request.hasConcept("spread"):
@@ -49,7 +51,7 @@ func asksForPriceOrder(request tokenList, intent oapi.Intent) bool {
 		return false
 	}
 	return intent == oapi.IntentRanking && request.hasConcept("value_extreme") ||
-		intent == oapi.IntentComparison && request.hasConcept("value_extreme", "value_comparison")
+		intent == oapi.IntentComparison && request.hasConcept("value_extreme", "value_comparison") && request.hasWord("than", "as", "or", "which")
 }
 
 // findAssessment returns the assessment that request names, if it names only one.

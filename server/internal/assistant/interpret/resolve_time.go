@@ -8,6 +8,9 @@ import (
 	"sheaf/server/internal/oapi"
 )
 
+// maxHorizonCount is the largest bare number that a follow-up can mean as a horizon.
+const maxHorizonCount = 52
+
 // resolveTime sets IsPast, and HorizonWeeks or Period.
 func (q *Query) resolveTime(parsed parsedText, class oapi.Intent, inherited Query, today calendar.Date) {
 	if q.Intent == oapi.IntentLastPrice {
@@ -27,8 +30,9 @@ func (q *Query) resolveTime(parsed parsedText, class oapi.Intent, inherited Quer
 			break // Only "last week" or "week 52" in the request selects an earlier briefing.
 		}
 		canUseDate := isRequest || NeedsCommodity(q.Intent) && !segment.tokens.hasConcept("this_week")
-		isOtherTense := !q.IsPast && (segment.tokens.hasConcept("since") || index > 0 && segment.tokens.hasConcept("past"))
-		if canUseDate && !isOtherTense && q.readDates(segment.tokens, today) {
+		isOtherTense := index > 0 && !q.IsPast && segment.tokens.hasConcept("past", "since")
+		isRevisionBase := q.Intent == oapi.IntentRevision && segment.tokens.hasConcept("since")
+		if canUseDate && !isOtherTense && !isRevisionBase && q.readDates(segment.tokens, today) {
 			return
 		}
 	}
@@ -53,11 +57,10 @@ func (q *Query) setHorizon(duration durationEntity) {
 // readHorizonCount takes the bare number of "and 26?" as a new horizon, unless
 // the intent has another use for a number.
 func (q *Query) readHorizonCount(request tokenList) {
-	const maxCount = 52
 	numbers := listEntities[numberEntity](request)
 	usesNumber := slices.Contains([]oapi.Intent{oapi.IntentProbability, oapi.IntentReaction, oapi.IntentAdvice}, q.Intent)
 	switch {
-	case q.HorizonWeeks == 0 || usesNumber || len(numbers) != 1 || numbers[0].value > maxCount:
+	case q.HorizonWeeks == 0 || usesNumber || len(numbers) != 1 || numbers[0].value > maxHorizonCount:
 	case q.IsHorizonInMonths:
 		q.setHorizon(durationEntity{monthCount: numbers[0].value})
 	default:
@@ -66,12 +69,15 @@ func (q *Query) readHorizonCount(request tokenList) {
 }
 
 func isAboutPast(request tokenList, intent oapi.Intent, continuesPast bool) bool {
+	hasPastMarker := request.hasConcept(pastDurationPlaceholder, "past", "since", "history")
+	isPastTense := (hasPastMarker || continuesPast) && !request.hasConcept("future", "forecast")
 	switch intent {
 	case oapi.IntentHistory, oapi.IntentNews, oapi.IntentBriefing:
 		return true
-	case oapi.IntentComparison, oapi.IntentRanking, oapi.IntentDrivers:
-		hasPastMarker := request.hasConcept(pastDurationPlaceholder, "past", "since", "history")
-		return (hasPastMarker || continuesPast) && !request.hasConcept("future", "forecast")
+	case oapi.IntentComparison, oapi.IntentRanking:
+		return isPastTense
+	case oapi.IntentDrivers:
+		return isPastTense && request.hasConcept("up", "down", "change")
 	default:
 		return false
 	}
