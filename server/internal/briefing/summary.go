@@ -10,7 +10,11 @@ import (
 	"sheaf/server/internal/oapi"
 )
 
-const maxSummaryLength = 200
+const (
+	maxSummaryLength = 200
+	// maxJoinedSummaryLength is about two lines of the app's briefing list.
+	maxJoinedSummaryLength = 90
+)
 
 // firstSentencePattern needs three characters that are not capitals before the
 // terminator, so that "U.S. Gulf" and "No. 2 Yellow" do not end a sentence.
@@ -34,12 +38,13 @@ func summarizeSection(input oapi.BriefingSectionInput) string {
 	return text
 }
 
-// joinSummaries joins as many leading section summaries as fit maxSummaryLength.
+// joinSummaries returns the first section summary, followed by as many more as
+// fit maxJoinedSummaryLength.
 func joinSummaries(sections []section) string {
 	var summary string
 	for _, section := range sections {
 		extended := strings.TrimSpace(summary + " " + section.Summary)
-		if utf8.RuneCountInString(extended) > maxSummaryLength {
+		if summary != "" && utf8.RuneCountInString(extended) > maxJoinedSummaryLength {
 			break
 		}
 		summary = extended

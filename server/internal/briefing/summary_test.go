@@ -22,8 +22,14 @@ func TestSummarizeSection(t *testing.T) {
 	}
 }
 
-func TestJoinSummaries_StopsBeforeMaxSummaryLength(t *testing.T) {
-	sections := []section{{Summary: "First."}, {}, {Summary: "Second."}, {Summary: strings.Repeat("x", 190)}, {Summary: "Last."}}
+func TestJoinSummaries_StopsBeforeMaxJoinedSummaryLength(t *testing.T) {
+	sections := []section{{Summary: "First."}, {}, {Summary: "Second."}, {Summary: strings.Repeat("x", 80)}, {Summary: "Last."}}
 
 	assert.Equal(t, "First. Second.", joinSummaries(sections))
+}
+
+func TestJoinSummaries_KeepsLongFirstSummary(t *testing.T) {
+	longSummary := strings.Repeat("x", maxSummaryLength)
+
+	assert.Equal(t, longSummary, joinSummaries([]section{{}, {Summary: longSummary}, {Summary: "Last."}}))
 }
