@@ -75,3 +75,19 @@ test('a budget price is stored on the server with its probability', async ({
     `Budget ${median}`,
   );
 });
+
+test('an upcoming date opens its briefing at Dates, with the commodity selected', async ({
+  page,
+}) => {
+  await signIn(page, await createUser(TEST_LOGINS.everything));
+  await openForecast(page, 'Rapeseed');
+  await page
+    .getByRole('button', { name: /^Oilseed crush statistics/ })
+    .first()
+    .click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Dates', exact: true }),
+  ).toBeInViewport();
+  await expect(page.getByTestId('briefing-drivers')).toContainText('Rapeseed');
+});

@@ -8,7 +8,10 @@ import { useGetBriefingQuery } from '../../store/endpoints/briefings';
 import BriefingDetail from './detail/BriefingDetail';
 import BriefingHeader from './detail/BriefingHeader';
 
-/** Shows the briefing of the param `briefingId`, which a link can replace. */
+/**
+ * Shows the briefing of the param `briefingId`, which a link can replace. It
+ * opens at the optional params `part` and `commodityCode`.
+ */
 const BriefingDetailScreen = ({ route: { params } }) => {
   const { t } = useTranslation('briefings');
   const query = useGetBriefingQuery(params.briefingId);
@@ -28,7 +31,14 @@ const BriefingDetailScreen = ({ route: { params } }) => {
           </>
         }
       >
-        {briefing => <BriefingDetail query={query} briefing={briefing} />}
+        {briefing => (
+          <BriefingDetail
+            query={query}
+            briefing={briefing}
+            initialPart={params.part}
+            initialCommodityCode={params.commodityCode}
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -38,13 +38,18 @@ const useSections = ({ sections }) => {
   );
 };
 
-const BriefingDetail = ({ query, briefing }) => {
+const BriefingDetail = ({
+  query,
+  briefing,
+  initialPart,
+  initialCommodityCode,
+}) => {
   const { t } = useTranslation('briefings');
   const sections = useSections(briefing);
   const refreshControl = useRefreshControl(query.refetch);
   const { activeName, scrollToPart, recordPartHeight, scrollViewProps } =
-    useScrollSpy(PART_NAMES);
-  const [selectedCode, setSelectedCode] = useState(null);
+    useScrollSpy(PART_NAMES, initialPart);
+  const [selectedCode, setSelectedCode] = useState(initialCommodityCode);
 
   const section =
     sections.find(({ commodityCode }) => commodityCode === selectedCode) ??

@@ -8,14 +8,16 @@ const END_TOLERANCE = 2;
 
 /**
  * Tracks which of `partNames` a scroll view shows, and scrolls to one. The parts
- * must fill the scroll view's content in that order, without gaps.
+ * must fill the scroll view's content in that order, without gaps. The view
+ * opens at `initialName` once all parts are measured.
  */
-export const useScrollSpy = partNames => {
+export const useScrollSpy = (partNames, initialName) => {
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   const heightByNameRef = useRef({});
   const offsetRef = useRef(0);
   const targetOffsetRef = useRef(null);
+  const pendingNameRef = useRef(initialName);
   const [activeName, setActiveName] = useState(partNames[0]);
 
   const getPartOffset = name =>
@@ -23,13 +25,24 @@ export const useScrollSpy = partNames => {
       .slice(0, partNames.indexOf(name))
       .reduce((sum, other) => sum + (heightByNameRef.current[other] ?? 0), 0);
 
-  const scrollToPart = name => {
+  const scrollToPart = (name, animated) => {
     setActiveName(name);
     targetOffsetRef.current = getPartOffset(name);
     scrollViewRef.current.scrollTo({
       y: targetOffsetRef.current,
-      animated: !isMotionReduced,
+      animated,
     });
+  };
+
+  const recordPartHeight = (name, height) => {
+    heightByNameRef.current[name] = height;
+    const isMeasured = partNames.every(
+      other => other in heightByNameRef.current,
+    );
+    if (isMeasured && pendingNameRef.current) {
+      scrollToPart(pendingNameRef.current, false);
+      pendingNameRef.current = undefined;
+    }
   };
 
   const handleScroll = ({ nativeEvent }) => {
@@ -57,10 +70,8 @@ export const useScrollSpy = partNames => {
 
   return {
     activeName,
-    scrollToPart,
-    recordPartHeight: (name, height) => {
-      heightByNameRef.current[name] = height;
-    },
+    scrollToPart: name => scrollToPart(name, !isMotionReduced),
+    recordPartHeight,
     scrollViewProps: {
       ref: scrollViewRef,
       scrollEventThrottle: 16,

@@ -38,6 +38,8 @@ const UpcomingDates = ({ commodityCode }) => {
             onPress={() =>
               navigation.navigate('BriefingDetail', {
                 briefingId: keyDate.briefingId,
+                part: 'dates',
+                commodityCode,
               })
             }
           />
