@@ -3,6 +3,7 @@ import {
   enableAirplaneMode,
   openTab,
   pressButton,
+  setReachability,
   signIn,
 } from '../support/app.js';
 import { createUser } from '../support/backend.js';
@@ -44,6 +45,41 @@ test('article', async ({ page }) => {
   await (await articleRoute).continue();
   await expect(page.getByRole('progressbar')).toBeHidden();
   await captureScreen(page, 'news-article');
+});
+
+test('article that failed to load', async ({ page }) => {
+  await openFeed(page, await createUser(TEST_LOGINS.wheatAndCocoa));
+  await expect(getFeedCards(page).first()).toBeVisible();
+  await setReachability(page, false);
+  await getFeedCards(page).first().click();
+  await expect(page.getByText(/need a connection/)).toBeVisible();
+  await setReachability(page, true);
+  await captureWithText(page, 'news-article-error', 'This page didn’t load');
+});
+
+test('next page, loading, failed and offline', async ({ page }) => {
+  const pendingRoutes = [];
+  await page.route(/\/api\/news\?.*cursor=/, route =>
+    pendingRoutes.push(route),
+  );
+  await openFeed(page, await createUser(TEST_LOGINS.everything));
+  const list = page.getByTestId('news-list');
+  // A virtualized list grows while it scrolls, so one scroll does not reach its end.
+  const captureFooter = async (footer, state) => {
+    await expect(async () => {
+      await list.evaluate(element => {
+        element.scrollTop = element.scrollHeight;
+      });
+      await expect(footer).toBeInViewport({ timeout: 500 });
+    }).toPass();
+    await captureScreen(page, `news-next-page-${state}`);
+  };
+
+  await captureFooter(list.getByRole('progressbar'), 'loading');
+  await Promise.all(pendingRoutes.map(route => route.fulfill({ status: 500 })));
+  await captureFooter(list.getByText(/load older items/), 'error');
+  await enableAirplaneMode(page);
+  await captureFooter(list.getByText(/^Reconnect/), 'offline');
 });
 
 test('empty news feed', async ({ page, stub }) => {

@@ -15,15 +15,19 @@ export const signIn = async (page, login) => {
 export const openTab = (page, name) =>
   page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
 
+export const setReachability = (page, isReachable) =>
+  page.evaluate(
+    value => window.sheafServices.network.setReachability(value),
+    isReachable,
+  );
+
 /** Both the reachability fake and the blocked requests persist across page.reload(). */
 export const enableAirplaneMode = async page => {
   await page.route(
     url => url.pathname.startsWith('/api/'),
     route => route.abort('internetdisconnected'),
   );
-  await page.evaluate(() =>
-    window.sheafServices.network.setReachability(false),
-  );
+  await setReachability(page, false);
 };
 
 export const pressButton = (page, name) =>
