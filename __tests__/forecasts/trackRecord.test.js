@@ -5,6 +5,7 @@ import { createApiErrorResponse } from '../../dev/testing/responses';
 import {
   freezeClock,
   openWheatForecast,
+  pullToRefresh,
   transformResponse,
 } from './forecastSteps';
 
@@ -69,11 +70,19 @@ describe('card', () => {
     },
   );
 
+  it('has no link to past forecasts without outcomes', async () => {
+    await openWithAccuracy({}, { horizons: [] });
+    expect(
+      screen.getByText(/^No forecast has reached its date yet/),
+    ).toBeVisible();
+    expect(screen.queryByText('See past forecasts')).toBeNull();
+  });
+
   it('counts back-filled and withdrawn forecasts', async () => {
     await openWithAccuracy({}, { backfilledCount: 12, withdrawnCount: 1 });
     expect(
       screen.getByText(
-        /^12 forecasts were back-filled.* 1 withdrawn forecast is not counted/,
+        /^12 forecasts .*back-filled.* 1 withdrawn forecast is not counted/,
       ),
     ).toBeVisible();
   });
@@ -108,9 +117,14 @@ describe('screen', () => {
     );
   });
 
-  it('explains a commodity without outcomes', async () => {
-    await openWithAccuracy({}, { horizons: [] });
+  it('explains a commodity whose last outcomes were withdrawn', async () => {
+    const { server } = await openWheatForecast();
     await pressButton('See past forecasts');
+    transformResponse(server, ACCURACY_ROUTE, accuracy => ({
+      ...accuracy,
+      horizons: [],
+    }));
+    await pullToRefresh('track-record');
     expect(screen.getByText('No track record yet')).toBeVisible();
   });
 });

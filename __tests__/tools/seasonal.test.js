@@ -106,7 +106,7 @@ describe('headline', () => {
       screen.getByText('Usually lowest in August, highest in March'),
     ).toBeVisible();
     expect(
-      screen.getByText(/Trend removed.*9\.5%.*in 10 of 10 years/),
+      screen.getByText(/Trend aside.*9\.5%.*in 10 of 10 years/),
     ).toBeVisible();
     expect(screen.queryByText(/years available/)).toBeNull();
   });

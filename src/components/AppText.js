@@ -1,11 +1,13 @@
 import { StyleSheet, Text } from 'react-native';
 
+import { insertNonBreakingSpaces } from '../format';
 import { maxFontScales, typography, useTheme } from '../theme';
 import FittedText from './FittedText';
 
 /**
  * `variant` is a key of `typography`. `color` is a key or a value of the theme's
- * colours. `tabular` gives all digits the same width.
+ * colours. `tabular` gives all digits the same width. A string in `children`
+ * never wraps inside a date or a price.
  */
 const AppText = ({
   variant = 'body',
@@ -13,6 +15,7 @@ const AppText = ({
   align,
   tabular = false,
   style,
+  children,
   ...textProps
 }) => {
   const { colors } = useTheme();
@@ -27,7 +30,11 @@ const AppText = ({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string'
+        ? insertNonBreakingSpaces(children)
+        : children}
+    </TextComponent>
   );
 };
 

@@ -33,7 +33,7 @@ const createStyles = ({ colors }) =>
     chip: {
       minHeight: 38,
       minWidth: sizes.touchTarget,
-      paddingHorizontal: 14,
+      paddingHorizontal: spacing.md,
       paddingVertical: spacing.xs,
       flexDirection: 'row',
       alignItems: 'center',

@@ -18,5 +18,5 @@ export default ChipRow;
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  content: { gap: 6, paddingHorizontal: spacing.lg },
 });

@@ -5,10 +5,13 @@ import {
   View,
 } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { maxFontScales, spacing, useThemedStyles } from '../theme';
 import AppText from './AppText';
+import StackedTableRow from './StackedTableRow';
 
 const MIN_COLUMN_WIDTH = 60;
+const MAX_STACKED_COLUMN_COUNT = 4;
 
 const getCellLayout = (column, columnIndex) => ({
   flex: column.flex ?? 1,
@@ -18,7 +21,7 @@ const getCellLayout = (column, columnIndex) => ({
 const normalizeCell = cell =>
   typeof cell === 'string' ? { text: cell } : cell;
 
-const DataRow = ({ columns, cells }) => {
+const DataRow = ({ columns, cells, isStacked }) => {
   const styles = useThemedStyles(createStyles);
   const label = cells
     .map(({ text }, index) => `${columns[index].title} ${text}`.trim())
@@ -30,23 +33,28 @@ const DataRow = ({ columns, cells }) => {
       aria-label={label}
       style={[styles.row, styles.dataRow]}
     >
-      {cells.map(({ text, color, isStrong }, index) => (
-        <AppText
-          key={index}
-          tabular={index > 0}
-          variant={isStrong ? 'label' : 'bodySmall'}
-          color={color}
-          style={getCellLayout(columns[index], index)}
-        >
-          {text}
-        </AppText>
-      ))}
+      {isStacked ? (
+        <StackedTableRow columns={columns} cells={cells} />
+      ) : (
+        cells.map(({ text, color, isStrong }, index) => (
+          <AppText
+            key={index}
+            tabular={index > 0}
+            variant={isStrong ? 'label' : 'bodySmall'}
+            color={color}
+            style={getCellLayout(columns[index], index)}
+          >
+            {text}
+          </AppText>
+        ))
+      )}
     </View>
   );
 };
 
 /**
  * Scrolls sideways if its columns, at the phone's text size, exceed its width.
+ * At a large text size, a table of few columns stacks each row's cells instead.
  *
  * @param {object} props
  * @param {{title: string, flex?: number, align?: string}[]} props.columns
@@ -64,6 +72,24 @@ const DataTable = ({
     columns.length *
     minColumnWidth *
     Math.min(fontScale, maxFontScales.content);
+  const isStacked =
+    useIsLargeText() && columns.length <= MAX_STACKED_COLUMN_COUNT;
+  const dataRows = rows.map(({ key, cells }) => (
+    <DataRow
+      key={key}
+      columns={columns}
+      isStacked={isStacked}
+      cells={cells.map(normalizeCell)}
+    />
+  ));
+
+  if (isStacked) {
+    return (
+      <View role="table" style={style}>
+        {dataRows}
+      </View>
+    );
+  }
   return (
     <ScrollView
       horizontal
@@ -84,13 +110,7 @@ const DataTable = ({
             </AppText>
           ))}
         </View>
-        {rows.map(({ key, cells }) => (
-          <DataRow
-            key={key}
-            columns={columns}
-            cells={cells.map(normalizeCell)}
-          />
-        ))}
+        {dataRows}
       </View>
     </ScrollView>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useNotificationSetting } from '../hooks/useNotificationSetting';
 import { useSetting } from '../hooks/useSetting';
 import { spacing } from '../theme';
@@ -11,6 +12,7 @@ import IconTile from './IconTile';
 /** Offers notifications once, before the system's permission dialog. */
 const NotificationPrompt = ({ style }) => {
   const { t } = useTranslation('notifications');
+  const isLargeText = useIsLargeText();
   const { canRequestPermission, setEnabled } = useNotificationSetting();
   const [isDismissed, setIsDismissed] = useSetting(
     'isNotificationPromptDismissed',
@@ -21,7 +23,7 @@ const NotificationPrompt = ({ style }) => {
   return (
     <Card style={[styles.card, style]}>
       <View style={styles.summary}>
-        <IconTile icon="bell-ring-outline" />
+        {!isLargeText && <IconTile icon="bell-ring-outline" />}
         <View style={styles.text}>
           <AppText role="heading" variant="bodyStrong">
             {t('prompt.title')}

@@ -6,6 +6,9 @@ import AppText from './AppText';
 import HeaderSurface from './HeaderSurface';
 import IconButton from './IconButton';
 
+/** A longer title, such as a headline, is truncated: fitting has no legible minimum size. */
+const MAX_FITTED_TITLE_LENGTH = 20;
+
 /**
  * Shows a large title or, with `onBack`, a back button and a centred title.
  * `actions` go to the right of the title and `children` below it.
@@ -32,7 +35,7 @@ const ScreenHeader = ({ title, subtitle, onBack, actions, children }) => {
             variant={onBack ? 'headerTitle' : 'screenTitle'}
             color="onHeader"
             numberOfLines={1}
-            adjustsFontSizeToFit
+            adjustsFontSizeToFit={title.length <= MAX_FITTED_TITLE_LENGTH}
             {...textProps}
           >
             {title}

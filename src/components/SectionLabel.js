@@ -10,7 +10,7 @@ const SectionLabel = ({ trailing, style, children }) => (
       {children}
     </AppText>
     {trailing ? (
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary" style={styles.trailing}>
         {trailing}
       </AppText>
     ) : null}
@@ -28,4 +28,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  trailing: { flexShrink: 1 },
 });

@@ -65,14 +65,14 @@ const createStyles = ({ colors, cardShadow }) =>
     segment: {
       flexGrow: 1,
       justifyContent: 'center',
-      padding: spacing.xs,
+      paddingVertical: spacing.xs,
       borderRadius: radii.field - SEGMENT_INSET,
       borderWidth: 1,
       borderColor: colors.tint,
     },
     selected: {
       borderColor: colors.border,
-      backgroundColor: colors.surface,
+      backgroundColor: colors.selectedSegment,
       boxShadow: cardShadow,
     },
   });

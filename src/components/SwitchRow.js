@@ -19,7 +19,13 @@ const SwitchIndicator = ({ isOn, disabled }) => {
         disabled && styles.disabled,
       ]}
     >
-      <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]} />
+      <Animated.View
+        style={[
+          styles.thumb,
+          isOn && styles.thumbOn,
+          { transform: [{ translateX }] },
+        ]}
+      />
     </View>
   );
 };
@@ -52,6 +58,7 @@ const createStyles = ({ colors }) =>
       width: THUMB_SIZE,
       height: THUMB_SIZE,
       borderRadius: radii.pill,
-      backgroundColor: colors.onPrimary,
+      backgroundColor: colors.switchThumb,
     },
+    thumbOn: { backgroundColor: colors.onPrimary },
   });

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
-import { sizes } from '../theme';
+import { sizes, spacing } from '../theme';
 
 /** A secondary action that aligns with the text around it. */
-const TextLink = ({ icon, label, onPress }) => (
-  <Touchable aria-label={label} onPress={onPress} style={styles.link}>
+const TextLink = ({ icon, label, ...touchableProps }) => (
+  <Touchable aria-label={label} style={styles.link} {...touchableProps}>
     <Icon name={icon} size={17} color="primary" />
     <AppText variant="label" color="primary" style={styles.label}>
       {label}
@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: spacing.xs,
   },
   label: { flexShrink: 1 },
 });

@@ -26,7 +26,9 @@ export const lightColors = {
   accentTint: '#FBF0D7',
   unread: '#C98410',
   series: ['#3F7330', '#B26A00', '#2563A8', '#A23B72', '#0F7F86', '#5B5F66'],
-  switchTrack: '#8E9488',
+  selectedSegment: '#FFFFFF',
+  switchTrack: '#88967A',
+  switchThumb: '#FFFFFF',
   backdrop: 'rgba(14, 20, 11, 0.5)',
 };
 
@@ -50,7 +52,9 @@ export const darkColors = {
   accentTint: '#382B10',
   unread: '#E9B95A',
   series: ['#93C97C', '#E9B95A', '#7FB2F0', '#EE93C0', '#5FD0D0', '#C3C8CF'],
-  switchTrack: '#737B6E',
+  selectedSegment: '#3B4E31',
+  switchTrack: '#647558',
+  switchThumb: '#EDF3E4',
   backdrop: 'rgba(0, 0, 0, 0.66)',
 };
 

@@ -4,11 +4,9 @@ import { formatDate } from '../../format';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
 import CrosshairSubscriber from './CrosshairSubscriber';
-import { formatEntryValue } from './model/snapPoints';
+import ReadoutCell from './ReadoutCell';
 
 const MAX_COLUMN_COUNT = 3;
-/** Keeps the height of an unused cell. */
-const BLANK = '\u00A0';
 
 /** Keeps the bands in the wide columns of the first row when further lines appear. */
 const moveBandsForward = ([first, ...others]) => [
@@ -24,31 +22,46 @@ const moveBandsForward = ([first, ...others]) => [
 const ChartReadout = ({
   store,
   title,
-  layout: { variant, cellWidths, dateWidth, isDateInline },
+  layout: { variant, cellWidths, columnCount, dateWidth, isDateInline, isList },
   decimals,
 }) => {
-  const getEntry = ({ entries }, index) =>
-    (cellWidths.length > MAX_COLUMN_COUNT
-      ? moveBandsForward(entries)
-      : entries)[index];
+  const getCellProps = index => ({
+    store,
+    decimals,
+    selectEntry: ({ entries }) =>
+      (cellWidths.length > MAX_COLUMN_COUNT
+        ? moveBandsForward(entries)
+        : entries)[index],
+  });
+  // A cell that would be alone in a second row goes beside the date.
+  const hasHeadingCell =
+    !title &&
+    columnCount === MAX_COLUMN_COUNT &&
+    cellWidths.length === MAX_COLUMN_COUNT + 1;
+  const gridWidths = hasHeadingCell ? cellWidths.slice(0, -1) : cellWidths;
 
   return (
     <View testID="chart-readout" style={styles.readout}>
       <View
         style={[
           styles.heading,
+          !isList && styles.row,
           isDateInline && !title && { width: cellWidths[0] },
         ]}
       >
         {title ? (
-          <AppText variant="label" color="textSecondary" style={styles.title}>
+          <AppText
+            variant="label"
+            color="textSecondary"
+            style={!isList && styles.title}
+          >
             {title}
           </AppText>
         ) : null}
         <AppText
           variant="label"
           numberOfLines={1}
-          align={title ? 'right' : 'left'}
+          align={title && !isList ? 'right' : 'left'}
           style={{ minWidth: dateWidth }}
         >
           <CrosshairSubscriber
@@ -56,38 +69,26 @@ const ChartReadout = ({
             render={({ date }) => formatDate(date, 'medium')}
           />
         </AppText>
+        {hasHeadingCell && (
+          <ReadoutCell
+            isInline
+            variant="label"
+            style={styles.headingCell}
+            {...getCellProps(MAX_COLUMN_COUNT)}
+          />
+        )}
       </View>
-      {cellWidths.map((width, index) => (
-        <View
+      {gridWidths.map((width, index) => (
+        <ReadoutCell
           key={index}
+          isInline={isList}
+          variant={variant}
           style={[
             { width },
-            index === cellWidths.length - 1 && styles.lastCell,
+            index === gridWidths.length - 1 && styles.lastCell,
           ]}
-        >
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            <CrosshairSubscriber
-              store={store}
-              select={snapPoint =>
-                getEntry(snapPoint, index)?.series.label ?? BLANK
-              }
-            />
-          </AppText>
-          <AppText
-            variant={variant}
-            tabular
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            <CrosshairSubscriber
-              store={store}
-              select={snapPoint => getEntry(snapPoint, index)}
-              render={entry =>
-                entry ? formatEntryValue(entry, decimals) : BLANK
-              }
-            />
-          </AppText>
-        </View>
+          {...getCellProps(index)}
+        />
       ))}
     </View>
   );
@@ -97,7 +98,9 @@ export default ChartReadout;
 
 const styles = StyleSheet.create({
   readout: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
-  heading: { width: '100%', flexDirection: 'row', gap: spacing.sm },
+  heading: { width: '100%' },
+  row: { flexDirection: 'row', gap: spacing.sm },
   title: { flex: 1 },
+  headingCell: { flex: 1, justifyContent: 'flex-end' },
   lastCell: { flexGrow: 1 },
 });

@@ -5,7 +5,7 @@ import { formatDate, formatPrice, formatPriceUnit } from '../../format';
 import { selectFanPoints } from './model/fanSeries';
 import TimeSeriesChart from './TimeSeriesChart';
 
-const FULL_HEIGHT = 230;
+const FULL_HEIGHT = 204;
 const COMPACT_HEIGHT = 150;
 
 /**
@@ -17,6 +17,7 @@ const FanChart = ({
   commodity,
   horizonWeeks,
   budgetPrice,
+  defaultDate,
   showsPreviousMedian = false,
   isCompact = false,
 }) => {
@@ -54,6 +55,7 @@ const FanChart = ({
       unit={unit}
       decimals={decimals}
       height={isCompact ? COMPACT_HEIGHT : FULL_HEIGHT}
+      defaultDate={defaultDate}
       dividerDate={forecast.lastPriceDate}
       referenceLine={
         budgetPrice

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDateTime, formatTime } from '../../format';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -23,6 +24,7 @@ export const ASSESSMENT_STYLES = {
 const NewsCard = ({ item, now }) => {
   const { t } = useTranslation('news');
   const navigation = useNavigation();
+  const isStacked = useIsLargeText();
   const time = now
     ? formatDateTime(item.publishedAt, now)
     : formatTime(item.publishedAt);
@@ -36,8 +38,12 @@ const NewsCard = ({ item, now }) => {
       }
       style={styles.card}
     >
-      <View style={styles.heading}>
-        <AppText variant="caption" color="textSecondary" style={styles.source}>
+      <View style={isStacked ? styles.stackedHeading : styles.heading}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={!isStacked && styles.source}
+        >
           {`${item.source} · ${time}`}
         </AppText>
         <Tag
@@ -61,6 +67,7 @@ export default memo(NewsCard);
 const styles = StyleSheet.create({
   card: { gap: 6 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedHeading: { alignItems: 'flex-start', gap: spacing.xs },
   source: { flex: 1 },
   headline: { fontSize: 16, lineHeight: 22 },
   tags: { marginTop: 2 },

@@ -1,5 +1,7 @@
 import { Marked } from 'marked';
 
+import { insertNonBreakingSpaces } from '../../format';
+
 import { isWebUrl } from '../../format';
 
 /** An override that returns false defers to marked's implementation. */
@@ -8,6 +10,11 @@ const USE_DEFAULT = false;
 const marked = new Marked({
   // Without its HTML tokenizers, marked escapes tags like any other text.
   tokenizer: { html: () => undefined, tag: () => undefined },
+  walkTokens(token) {
+    if (token.type === 'text') {
+      token.text = insertNonBreakingSpaces(token.text);
+    }
+  },
   renderer: {
     link({ href, tokens }) {
       return isWebUrl(href) ? USE_DEFAULT : this.parser.parseInline(tokens);

@@ -5,14 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTimingValue } from '../../hooks/useTimingValue';
 import { ToastContext } from '../../hooks/useToast';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useThemedStyles } from '../../theme';
 import Notice from '../Notice';
 import Touchable from '../Touchable';
 
 const TOAST_DURATION_MS = 6000;
+const TOP_OFFSET = 86;
 
-/** Appears over the header, where the keyboard cannot cover it. */
+/** Appears below the header, clear of its buttons and of the keyboard. */
 const Toast = ({ message, tone = 'error', onDismiss }) => {
+  const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const opacity = useTimingValue(1, { initialValue: 0 });
   // Notice announces errors itself.
@@ -20,7 +22,7 @@ const Toast = ({ message, tone = 'error', onDismiss }) => {
 
   return (
     <Animated.View
-      style={[styles.toast, { top: insets.top + spacing.xs, opacity }]}
+      style={[styles.toast, { top: insets.top + TOP_OFFSET, opacity }]}
     >
       <Touchable onPress={onDismiss}>
         <Notice message={message} tone={tone} style={styles.notice} />
@@ -50,7 +52,11 @@ const ToastHost = ({ children }) => {
 
 export default ToastHost;
 
-const styles = StyleSheet.create({
-  toast: { position: 'absolute', left: spacing.lg, right: spacing.lg },
-  notice: { minHeight: sizes.control + spacing.sm },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    toast: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+    notice: {
+      minHeight: sizes.control + spacing.sm,
+      boxShadow: `0 6px 20px -4px ${colors.backdrop}`,
+    },
+  });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatInlineName } from '../../format';
 import { useCommodity } from '../../hooks/useCommodities';
-import { formatInlineName } from './welcome/starters';
 
 /** Returns "Ask about wheat", or "Ask about your markets" without a `commodityCode`. */
 export const usePrompt = commodityCode => {

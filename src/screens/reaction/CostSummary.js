@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
-import { formatNumber, formatUnit, getDirection } from '../../format';
+import {
+  formatInlineName,
+  formatNumber,
+  formatUnit,
+  getDirection,
+} from '../../format';
 import { spacing, useThemedStyles } from '../../theme';
 import { formatExactNumber } from './shock';
 
@@ -27,7 +32,7 @@ const CostSummary = ({ result: { volume, volumeUnit }, commodity, cost }) => {
         <AppText variant="caption" color="textSecondary">
           {t(`cost.${getDirection(cost.difference, 0)}`, {
             volume: `${formatExactNumber(volume)} ${formatUnit(volumeUnit)}`,
-            name: commodity.name,
+            name: formatInlineName(commodity),
           })}
         </AppText>
       </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import QueryView from '../../components/QueryView';
 import Skeleton from '../../components/Skeleton';
 import StateView from '../../components/StateView';
+import { formatInlineName } from '../../format';
 
 /** Explains why `commodity` has no driver to shock. */
 const NoReactionView = ({ forecastsQuery, commodity, hasForecast }) => {
@@ -18,7 +19,9 @@ const NoReactionView = ({ forecastsQuery, commodity, hasForecast }) => {
         <StateView
           icon={hasForecast ? 'flask-empty-outline' : 'chart-timeline-variant'}
           title={t(`${reason}.title`)}
-          message={t(`${reason}.message`, { name: commodity.name })}
+          message={t(`${reason}.message`, {
+            name: formatInlineName(commodity),
+          })}
           scrollEnabled={false}
         />
       )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
-import { formatPercent, getDirection } from '../../format';
+import { formatInlineName, formatPercent, getDirection } from '../../format';
 import { formatExactNumber, formatShockPercent } from './shock';
 
 const ELASTICITY_DECIMALS = 4;
@@ -27,7 +27,7 @@ const SensitivityCard = ({ result, commodity }) => {
         })}
         subtitle={t(getDirection(elasticity, ELASTICITY_DECIMALS), {
           driver,
-          name: commodity.name,
+          name: formatInlineName(commodity),
           elasticity: formatExactNumber(Math.abs(elasticity)),
           halfLife: t('halfLife', {
             count: halfLifeWeeks,

@@ -7,15 +7,17 @@ import {
   getToneColors,
   maxFontScales,
   radii,
+  sizes,
   spacing,
   useTheme,
 } from '../../theme';
 import { getMonthName } from './monthName';
 
+const SHORT_NAME_LENGTH = 3;
+
 /** The colour shows whether the price rose in more or fewer than half of the years. */
 const MonthCell = ({
   statistics: { month, riseCount, yearCount },
-  nameLength,
   description,
   showsYearCount,
   isSelected,
@@ -27,6 +29,10 @@ const MonthCell = ({
   );
   const borderColor = isSelected ? foreground : background;
   const name = getMonthName(month);
+  const textProps = {
+    color: foreground,
+    maxFontSizeMultiplier: maxFontScales.header,
+  };
 
   return (
     <Touchable
@@ -36,23 +42,18 @@ const MonthCell = ({
       style={styles.cell}
     >
       <View style={[styles.tile, { backgroundColor: background, borderColor }]}>
-        <AppText variant="captionStrong" color={foreground}>
+        <AppText variant="axis" {...textProps}>
+          {name.slice(0, SHORT_NAME_LENGTH)}
+        </AppText>
+        <AppText variant="bodyStrong" {...textProps}>
           {formatNumber(yearCount > 0 ? riseCount : null)}
         </AppText>
         {showsYearCount && yearCount > 0 && (
-          <AppText variant="axis" color={foreground}>
+          <AppText variant="axis" {...textProps}>
             {`/${yearCount}`}
           </AppText>
         )}
       </View>
-      <AppText
-        variant={isSelected ? 'captionStrong' : 'caption'}
-        color={isSelected ? 'text' : 'textSecondary'}
-        align="center"
-        maxFontSizeMultiplier={maxFontScales.header}
-      >
-        {name.slice(0, nameLength)}
-      </AppText>
     </Touchable>
   );
 };
@@ -60,10 +61,11 @@ const MonthCell = ({
 export default MonthCell;
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, gap: spacing.xs, paddingHorizontal: 1.5 },
+  cell: { flex: 1, paddingHorizontal: 2.5 },
   tile: {
     flexGrow: 1,
-    minHeight: 38,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.tag,

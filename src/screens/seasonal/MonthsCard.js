@@ -7,7 +7,7 @@ import Card from '../../components/Card';
 import ChangePill from '../../components/ChangePill';
 import Divider from '../../components/Divider';
 import ListRow from '../../components/ListRow';
-import { useIsNarrowLayout } from '../../components/tools/useIsNarrowLayout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import MonthCell from './MonthCell';
 import { getMonthName } from './monthName';
@@ -17,14 +17,13 @@ const HALF_YEAR_MONTH_COUNT = 6;
 const MonthsCard = ({ months }) => {
   const { t } = useTranslation('seasonal', { keyPrefix: 'months' });
   const [selectedIndex, setSelectedIndex] = useState(new Date().getMonth());
+  const isLargeText = useIsLargeText();
   const selectedMonth = months[selectedIndex];
-  const isNarrow = useIsNarrowLayout();
-  const rows = isNarrow
-    ? [
-        months.slice(0, HALF_YEAR_MONTH_COUNT),
-        months.slice(HALF_YEAR_MONTH_COUNT),
-      ]
-    : [months];
+  // Two rows make each cell as wide as a touch target.
+  const rows = [
+    months.slice(0, HALF_YEAR_MONTH_COUNT),
+    months.slice(HALF_YEAR_MONTH_COUNT),
+  ];
   const hasUniformYearCount = months.every(
     ({ yearCount }) => yearCount === months[0].yearCount,
   );
@@ -47,7 +46,6 @@ const MonthsCard = ({ months }) => {
             <MonthCell
               key={item.month}
               statistics={item}
-              nameLength={isNarrow ? 3 : 1}
               description={describeRises(item)}
               showsYearCount={!hasUniformYearCount}
               isSelected={item === selectedMonth}
@@ -56,22 +54,24 @@ const MonthsCard = ({ months }) => {
           ))}
         </View>
       ))}
-      <Divider />
+      <Divider style={styles.divider} />
       <ListRow
         testID="month-detail"
         title={getMonthName(selectedMonth.month)}
         subtitle={describeRises(selectedMonth)}
         trailing={
           selectedMonth.meanChangePct !== null && (
-            <View style={styles.meanChange}>
+            <View
+              style={isLargeText ? styles.stackedMeanChange : styles.meanChange}
+            >
               <ChangePill value={selectedMonth.meanChangePct} />
-              <AppText variant="caption" color="textSecondary" align="right">
+              <AppText variant="caption" color="textSecondary">
                 {t('meanChange')}
               </AppText>
             </View>
           )
         }
-        style={styles.detail}
+        style={[styles.detail, isLargeText && styles.stackedDetail]}
       />
     </Card>
   );
@@ -80,7 +80,10 @@ const MonthsCard = ({ months }) => {
 export default memo(MonthsCard);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -2, marginBottom: spacing.sm },
+  row: { flexDirection: 'row', marginHorizontal: -5, marginBottom: 5 },
+  divider: { marginTop: spacing.sm },
   detail: { paddingBottom: 0 },
-  meanChange: { maxWidth: '50%', alignItems: 'flex-end', gap: 2 },
+  stackedDetail: { flexWrap: 'wrap' },
+  stackedMeanChange: { width: '100%', alignItems: 'flex-start', gap: 2 },
+  meanChange: { alignItems: 'flex-end', gap: 2 },
 });

@@ -12,7 +12,7 @@ const LINE_HEIGHT = 14;
 const LABEL_MARGIN = 6;
 /** Room for a dot on the first date. */
 const PLOT_INSET = 5;
-const VALUE_TICK_DISTANCE = 44;
+const VALUE_TICK_DISTANCE = 32;
 const SINGLE_DATE_MARGIN_DAYS = 7;
 
 const getDateRange = dates => {
@@ -65,7 +65,7 @@ export const computeChartLayout = ({
     values: points
       .flatMap(({ value, low, high }) => [value, low, high])
       .filter(Number.isFinite),
-    tickCount: Math.floor((bottom - top) / VALUE_TICK_DISTANCE),
+    tickCount: Math.floor((bottom - top) / (VALUE_TICK_DISTANCE * fontScale)),
     decimals,
     referenceValue,
   });

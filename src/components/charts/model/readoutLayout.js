@@ -22,9 +22,9 @@ const READOUT_FORMATS = [
 
 /**
  * Chooses a readout grid that holds every snap point, so that the chart below
- * does not move while the crosshair does.
+ * does not move while the crosshair does. With `isList`, only one column fits.
  *
- * @returns {{variant: string, cellWidths: number[], dateWidth: number, isDateInline: boolean}}
+ * @returns {{variant: string, cellWidths: number[], columnCount: number, dateWidth: number, isDateInline: boolean, isList: boolean}}
  */
 export const computeReadoutLayout = ({
   snapPoints,
@@ -33,12 +33,15 @@ export const computeReadoutLayout = ({
   fontScale,
 }) => {
   const entries = snapPoints.flatMap(snapPoint => snapPoint.entries);
-  const hasBands = entries.some(({ series }) => series.isBand);
+  const bandCount = max(
+    snapPoints,
+    snapPoint => snapPoint.entries.filter(({ series }) => series.isBand).length,
+  );
   const maxValue = max(entries, ({ point }) => point.value ?? point.high);
   const valueLength = formatPrice(maxValue, decimals).length;
   const characterCount = Math.max(
     MIN_CHARACTER_COUNT,
-    hasBands ? 2 * valueLength + 1 : valueLength,
+    bandCount > 0 ? 2 * valueLength + 1 : valueLength,
   );
 
   const { variant, columnShares } =
@@ -50,8 +53,8 @@ export const computeReadoutLayout = ({
 
   const cellCount = max(snapPoints, snapPoint => snapPoint.entries.length);
   const columnCount = Math.min(cellCount, columnShares.length);
-  // Only a full row with ranges in it needs unequal columns.
-  const hasEqualColumns = !hasBands || columnCount < columnShares.length;
+  // Only a full row with two ranges in it needs unequal columns.
+  const hasEqualColumns = bandCount < 2 || columnCount < columnShares.length;
   const cellWidths = Array.from({ length: cellCount }, (_, index) =>
     Math.floor(
       hasEqualColumns
@@ -64,7 +67,9 @@ export const computeReadoutLayout = ({
   return {
     variant,
     cellWidths,
+    columnCount,
     isDateInline,
+    isList: columnShares.length === 1,
     dateWidth: DATE_WIDTH * fontScale,
   };
 };

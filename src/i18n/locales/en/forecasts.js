@@ -1,6 +1,5 @@
 export default {
   horizon: 'Forecast horizon',
-  assessments: { bullish: 'Bullish', bearish: 'Bearish', neutral: 'Neutral' },
   categories: {
     all: 'All',
     grains: 'Grains',
@@ -138,6 +137,7 @@ export default {
     title: 'Track record',
     subject: 'the track record',
     open: 'See past forecasts',
+    scope_zero: '{{horizon}} ahead',
     scope_one: '{{count}} forecast, {{horizon}} ahead',
     scope_other: '{{count}} forecasts, {{horizon}} ahead',
     summaryTitle: 'Results',
@@ -147,20 +147,23 @@ export default {
     outerCoverageDetail: 'inside P10–P90\n8 in 10 expected',
     innerCoverageDetail: 'inside P25–P75\n5 in 10 expected',
     error: '{{error}} off',
-    errorDetail: 'the median,\non average',
+    errorDetail: 'average miss of\nthe median',
     naiveError: 'no-change guess: {{error}}',
-    naiveErrorDetail: 'a no-change guess,\non average',
+    shortNaiveError: 'no change: {{error}}',
+    naiveErrorDetail: 'average miss of a\nno-change guess',
     worseThanNaive:
       'At this horizon, assuming no change would have been closer than the median.',
     backfilled_one:
-      '{{count}} forecast was back-filled: published over 7 days after its date.',
+      '{{count}} forecast in total was published over 7 days after its date (back-filled).',
     backfilled_other:
-      '{{count}} forecasts were back-filled: published over 7 days after their date.',
+      '{{count}} forecasts in total were published over 7 days after their date (back-filled).',
     withdrawn_one: '{{count}} withdrawn forecast is not counted.',
     withdrawn_other: '{{count}} withdrawn forecasts are not counted.',
     noCaveats: 'No forecast was withdrawn or back-filled.',
     tooFew: {
       title: 'Too few outcomes to judge',
+      message_zero:
+        'No forecast has reached its date yet. It takes {{minCount}} for a fair picture.',
       message_one:
         'So far {{count}} forecast has reached its date. It takes {{minCount}} for a fair picture.',
       message_other:
@@ -204,6 +207,7 @@ export default {
     },
   },
   guide: {
+    open: 'How to read',
     title: 'How to read this chart',
     history: {
       title: 'History',

@@ -36,9 +36,9 @@ export default {
   },
   difference: 'Difference',
   sensitivity: {
-    up: 'Each 1% rise in {{driver}} lifts the {{name}} price by about {{elasticity}}%, and half of that arrives within {{halfLife}}.',
-    down: 'Each 1% rise in {{driver}} lowers the {{name}} price by about {{elasticity}}%, and half of that arrives within {{halfLife}}.',
-    neutral: 'The {{name}} price does not respond to {{driver}}.',
+    up: '{{driver}}: each 1% rise lifts the {{name}} price by about {{elasticity}}%, and half of that arrives within {{halfLife}}.',
+    down: '{{driver}}: each 1% rise lowers the {{name}} price by about {{elasticity}}%, and half of that arrives within {{halfLife}}.',
+    neutral: '{{driver}}: the {{name}} price does not respond.',
     halfLife_one: '{{weeks}} week',
     halfLife_other: '{{weeks}} weeks',
     fullEffect: 'A {{shock}} shock moves the price {{effect}} in the long run',
@@ -54,7 +54,7 @@ export default {
   cost: {
     title: 'Cost impact',
     volume: 'Volume',
-    placeholder: 'For example 500',
+    placeholder: 'e.g. 500',
     hint: 'Enter a volume to see this shock in money.',
     invalid: 'Enter a volume above 0 and up to {{max}}.',
     amount: '{{amount}} {{currency}}',

@@ -19,7 +19,7 @@ export default {
     clear: 'Usually lowest in {{lowMonth}},\nhighest in {{highMonth}}',
     unclear: 'No clear seasonal pattern',
     evidence:
-      'Trend removed: {{amplitude}} from low to high. The high week was above the low week in {{consistentYearCount}} of {{comparedYearCount}} years.',
+      'Trend aside, the high averages {{amplitude}} above the low. It was above it in {{consistentYearCount}} of {{comparedYearCount}} years.',
   },
   chart: {
     average: '{{count}}-year average',
@@ -55,7 +55,7 @@ export default {
     rises_one: 'Rose in {{riseCount}} of {{count}} year',
     rises_other: 'Rose in {{riseCount}} of {{count}} years',
     noData: 'No prices to compare',
-    meanChange: 'Mean change',
+    meanChange: 'Average change',
   },
   method: {
     index: {
@@ -76,7 +76,7 @@ export default {
     },
     months: {
       title: 'Month by month',
-      text: 'Counts the years in which a month’s mean price was above that of the month before, with the trend left in. Past patterns need not repeat.',
+      text: 'Counts the years in which a month’s average price was above that of the month before, with the trend left in. Past patterns need not repeat.',
     },
   },
 };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import TimeSeriesChart from '../../../components/charts/TimeSeriesChart';
 import { formatDate } from '../../../format';
-import { toTimeSeries } from './chartSeries';
+import { findLastCommonDate, toTimeSeries } from './chartSeries';
 
 const PLOT_HEIGHT = 170;
 
@@ -22,6 +22,7 @@ const AnswerLineChart = ({ chart, decimals }) => {
       unit={chart.unit}
       decimals={decimals}
       dividerDate={chart.dividerDate}
+      defaultDate={chart.dividerDate ? undefined : findLastCommonDate(lines)}
       referenceLine={
         referenceValue === undefined
           ? undefined

@@ -42,7 +42,7 @@ export default SourceLink;
 const styles = StyleSheet.create({
   link: {
     minHeight: sizes.touchTarget,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -1,14 +1,13 @@
+import { insertNonBreakingSpaces } from '../../../format';
+
 const BOLD_MARKER = '**';
 const LIST_MARKER = '• ';
 const TRAILING_ASTERISKS = /\*+$/;
-/** Inside a date ("9 July") or a price ("210 EUR/t"), where a line must not break. */
-const SPACE_AFTER_NUMBER = /(\d) (?=[A-Z])/g;
 
 export const removeBoldMarkers = text => text.replaceAll(BOLD_MARKER, '');
 
 const parseSpans = line =>
-  line
-    .replace(SPACE_AFTER_NUMBER, '$1\u00A0')
+  insertNonBreakingSpaces(line)
     .split(BOLD_MARKER)
     .map((text, index) => ({ text, isBold: index % 2 === 1 }))
     .filter(({ text }) => text);

@@ -1,4 +1,4 @@
-import { extent, sort } from 'victory-vendor/d3-array';
+import { extent, intersection, max, sort } from 'victory-vendor/d3-array';
 
 /** The chart kit needs one point per date, in date order. */
 const normalizePoints = points =>
@@ -6,6 +6,12 @@ const normalizePoints = points =>
 
 const isConstantReference = ({ role, points }) =>
   role === 'reference' && points.length === 2 && points[0].y === points[1].y;
+
+/** Returns the last date on which each of `lines` has a point, if there is one. */
+export const findLastCommonDate = lines =>
+  max(
+    intersection(...lines.map(({ points }) => points.map(({ date }) => date))),
+  );
 
 /**
  * Converts a line chart spec to the chart kit's series. Where a forecast starts

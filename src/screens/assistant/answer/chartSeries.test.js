@@ -1,4 +1,4 @@
-import { toTimeSeries } from './chartSeries';
+import { findLastCommonDate, toTimeSeries } from './chartSeries';
 
 const DIVIDER_DATE = '2027-01-08';
 
@@ -62,4 +62,14 @@ test('a threshold on a fan becomes a reference value', () => {
     referenceValue: 230,
     lines: [{ label: 'History' }, { label: 'Median' }],
   });
+});
+
+test.each([
+  [['2027-01-01', '2027-01-08'], '2027-01-08'],
+  [['2026-12-25'], undefined],
+])('finds the last date that a line shares with %j', (dates, expectedDate) => {
+  const lines = [dates, ['2027-01-01', '2027-01-08', '2027-01-15']].map(
+    lineDates => ({ points: lineDates.map(date => ({ date })) }),
+  );
+  expect(findLastCommonDate(lines)).toBe(expectedDate);
 });

@@ -1,8 +1,6 @@
-const MAX_STARTER_COUNT = 4;
+import { formatInlineName } from '../../../format';
 
-/** "raw milk" for "Raw milk". A name that starts with an acronym is unchanged. */
-export const formatInlineName = ({ name }) =>
-  name.replace(/^[A-Z](?![A-Z])/, initial => initial.toLowerCase());
+const MAX_STARTER_COUNT = 4;
 
 const findComparable = (commodity, commodities) => {
   const others = commodities.filter(({ code }) => code !== commodity.code);

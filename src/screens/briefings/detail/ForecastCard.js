@@ -6,11 +6,15 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import ChangePill from '../../../components/ChangePill';
 import FanChart from '../../../components/charts/FanChart';
+import { getHorizonPoint } from '../../../components/charts/model/fanSeries';
 import Divider from '../../../components/Divider';
 import Notice from '../../../components/Notice';
 import TextLink from '../../../components/TextLink';
 import { formatRecentDate } from '../../../format';
 import { spacing } from '../../../theme';
+
+/** The horizon of `pathChangePct`. */
+const PATH_CHANGE_WEEKS = 4;
 
 /** The section's summary, with the forecast that was current in the briefing's week. */
 const ForecastCard = ({ section, switcher }) => {
@@ -50,6 +54,7 @@ const ForecastCard = ({ section, switcher }) => {
             key={forecast.id}
             forecast={forecast}
             commodity={commodity}
+            defaultDate={getHorizonPoint(forecast, PATH_CHANGE_WEEKS).date}
           />
           <TextLink
             icon="chart-timeline-variant"

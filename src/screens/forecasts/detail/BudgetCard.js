@@ -8,16 +8,17 @@ import FieldError from '../../../components/FieldError';
 import IconButton from '../../../components/IconButton';
 import Notice from '../../../components/Notice';
 import TextField from '../../../components/TextField';
-import { formatPriceUnit } from '../../../format';
+import { formatPrice, formatPriceUnit } from '../../../format';
 import { fonts, sizes, spacing } from '../../../theme';
 import Columns from '../Columns';
+import { useIsNarrow } from '../useIsNarrow';
 import BudgetChance from './BudgetChance';
 import CardQueryView from './CardQueryView';
 import { useBudgetForm } from './useBudgetForm';
 
 const MAX_INPUT_LENGTH = 16;
-/** A longer unit would crowd out the price, so it goes below the field. */
-const MAX_SUFFIX_LENGTH = 6;
+/** If the price and its unit exceed this length, the unit goes below the field. */
+const FIELD_CHARACTER_COUNTS = { regular: 16, narrow: 12 };
 
 const getPlaceholderKey = (budget, isDirty) => {
   if (isDirty) {
@@ -37,6 +38,11 @@ const BudgetCard = ({
 }) => {
   const { t } = useTranslation('forecasts');
   const unit = formatPriceUnit(commodity);
+  const isNarrow = useIsNarrow();
+  const fitsUnit =
+    formatPrice(forecast.lastPrice, commodity.priceDecimals).length +
+      unit.length <=
+    FIELD_CHARACTER_COUNTS[isNarrow ? 'narrow' : 'regular'];
   const [isFocused, setIsFocused] = useState(false);
   const { form, changePrice, cancelEditing, removeBudget, isRemoving } =
     useBudgetForm({
@@ -76,10 +82,9 @@ const BudgetCard = ({
               <TextField
                 aria-label={t('budget.field', { unit })}
                 placeholder={t('budget.placeholder')}
-                {...(unit.length > MAX_SUFFIX_LENGTH
-                  ? { hint: unit }
-                  : { suffix: unit })}
+                {...(fitsUnit ? { suffix: unit } : { hint: unit })}
                 inputMode="decimal"
+                enterKeyHint="done"
                 maxLength={MAX_INPUT_LENGTH}
                 value={form.values.price}
                 isInvalid={Boolean(form.errors.price)}

@@ -11,6 +11,7 @@ import AccuracySummary from '../trackRecord/AccuracySummary';
 import {
   describeScope,
   getHorizonAccuracy,
+  hasOutcomes,
 } from '../trackRecord/horizonAccuracy';
 import CardQueryView from './CardQueryView';
 
@@ -32,14 +33,18 @@ const TrackRecordCard = ({ commodityCode, horizonWeeks }) => {
         {accuracy => (
           <>
             <AccuracySummary accuracy={accuracy} horizon={horizon} />
-            <Divider style={styles.divider} />
-            <ListRow
-              title={t('trackRecord.open')}
-              onPress={() =>
-                navigation.navigate('TrackRecord', { commodityCode })
-              }
-              style={styles.lastRow}
-            />
+            {hasOutcomes(accuracy) && (
+              <>
+                <Divider style={styles.divider} />
+                <ListRow
+                  title={t('trackRecord.open')}
+                  onPress={() =>
+                    navigation.navigate('TrackRecord', { commodityCode })
+                  }
+                  style={styles.lastRow}
+                />
+              </>
+            )}
           </>
         )}
       </CardQueryView>

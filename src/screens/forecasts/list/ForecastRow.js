@@ -75,12 +75,14 @@ const ForecastRow = ({ commodity, forecast, now }) => {
           {isUnread && !isNarrow && <UnreadDot />}
         </View>
         <AppText variant="caption" color="textSecondary">
-          {`${unit} · ${time.replaceAll(' ', '\u00A0')}`}
+          {staleLabel && isNarrow
+            ? unit
+            : `${unit} · ${time.replaceAll(' ', '\u00A0')}`}
         </AppText>
         {staleLabel && (
           <Tag
             tone="accent"
-            icon="clock-alert-outline"
+            icon={!isNarrow && 'clock-alert-outline'}
             label={staleLabel}
             style={styles.staleTag}
           />

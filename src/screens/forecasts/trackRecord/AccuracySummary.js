@@ -49,7 +49,9 @@ const AccuracyMetrics = ({ horizon, isDetailed }) => {
           />
           <Metric
             value={error}
-            caption={t('naiveError', { error: naiveError })}
+            caption={t(isNarrow ? 'shortNaiveError' : 'naiveError', {
+              error: naiveError,
+            })}
           />
         </Columns>
       )}

@@ -12,7 +12,11 @@ import CardCell from '../../../components/CardCell';
 import HorizonSelector from '../../../components/HorizonSelector';
 import { useHorizon } from '../../../hooks/useHorizon';
 import AccuracySummary from './AccuracySummary';
-import { describeScope, getHorizonAccuracy } from './horizonAccuracy';
+import {
+  describeScope,
+  getHorizonAccuracy,
+  hasOutcomes,
+} from './horizonAccuracy';
 import OutcomeChart from './OutcomeChart';
 import OutcomeRow from './OutcomeRow';
 
@@ -24,7 +28,7 @@ const TrackRecord = ({ query, accuracy, commodity }) => {
   const horizon = getHorizonAccuracy(accuracy, selectedWeeks);
   const { outcomes } = horizon;
 
-  if (accuracy.horizons.every(({ outcomeCount }) => outcomeCount === 0)) {
+  if (!hasOutcomes(accuracy)) {
     return (
       <StateView
         icon="bullseye-arrow"

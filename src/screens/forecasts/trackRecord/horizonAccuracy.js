@@ -11,6 +11,9 @@ export const getHorizonAccuracy = (accuracy, horizonWeeks) =>
     outcomes: [],
   };
 
+export const hasOutcomes = accuracy =>
+  accuracy.horizons.some(({ outcomeCount }) => outcomeCount > 0);
+
 /** "40 forecasts, 12 weeks ahead" */
 export const describeScope = ({ outcomeCount, horizonWeeks }) =>
   i18n.t('forecasts:trackRecord.scope', {
