@@ -15,9 +15,9 @@ import CardCell from '../../../components/CardCell';
 import ConversationRow from './ConversationRow';
 
 const groupByDay = conversations =>
-  groups(conversations, ({ updatedAt }) => formatDayHeading(updatedAt)).map(
-    ([key, data]) => ({ key, data }),
-  );
+  groups(conversations, ({ updatedAt }) =>
+    new Date(updatedAt).toDateString(),
+  ).map(([key, data]) => ({ key, data }));
 
 const ConversationList = ({ query, onOpen, onAsk }) => {
   const { t } = useTranslation('assistant');
@@ -29,7 +29,9 @@ const ConversationList = ({ query, onOpen, onAsk }) => {
       testID="conversation-list"
       sections={groupByDay(flattenPages(query.currentData))}
       renderSectionHeader={({ section }) => (
-        <SectionLabel style={styles.day}>{section.key}</SectionLabel>
+        <SectionLabel style={styles.day}>
+          {formatDayHeading(section.data[0].updatedAt)}
+        </SectionLabel>
       )}
       renderItem={({ item, index, section }) => (
         <CardCell index={index} count={section.data.length}>
