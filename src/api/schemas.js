@@ -10,7 +10,7 @@ import {
   zMessage,
 } from './generated/schemas';
 
-const QUANTILE_NAMES = ['p10', 'p25', 'p50', 'p75', 'p90'];
+export const QUANTILE_NAMES = ['p10', 'p25', 'p50', 'p75', 'p90'];
 
 const describeUnorderedQuantiles = quantiles => {
   const index = QUANTILE_NAMES.slice(1).findIndex(

@@ -4,7 +4,7 @@ import { useReducedMotion } from '../hooks/useReducedMotion';
 import Chip from './Chip';
 import ChipRow from './ChipRow';
 
-/** Selects one of `options` (`{value, label}`), and keeps its chip in view. */
+/** Selects one of `options` (`{value, label, icon?, disabled?}`), and keeps its chip in view. */
 const ChoiceChips = ({ options, value, onChange }) => {
   const rowRef = useRef(null);
   const isMotionReduced = useReducedMotion();
@@ -36,6 +36,8 @@ const ChoiceChips = ({ options, value, onChange }) => {
         <Chip
           key={option.value}
           label={option.label}
+          icon={option.icon}
+          disabled={option.disabled}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
           onLayout={({ nativeEvent }) =>

@@ -5,6 +5,7 @@ import { getLocale } from './locale';
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const DAYS_PER_WEEK = 7;
+const MINUTE_MS = 60_000;
 
 const DATE_PATTERNS = {
   short: 'D MMM',
@@ -22,8 +23,9 @@ const DATE_PATTERNS = {
  * @param {keyof DATE_PATTERNS} [style]
  */
 export const formatDate = (value, style = 'short') => {
+  // `Date.parse` reads a calendar date as UTC, and is much faster than moment's parser.
   const date = CALENDAR_DATE_PATTERN.test(value)
-    ? moment.utc(value)
+    ? moment.utc(Date.parse(value))
     : moment(value);
   return date.format(DATE_PATTERNS[style]);
 };
@@ -53,6 +55,10 @@ export const formatDateTime = (timestamp, now = Date.now()) =>
   moment(timestamp).isSame(now, 'day')
     ? formatTime(timestamp)
     : `${formatRecentDate(timestamp, now)}, ${formatTime(timestamp)}`;
+
+/** For the end of a rate limit: an attempt at the displayed minute is accepted. */
+export const roundUpToMinute = epochMs =>
+  Math.ceil(epochMs / MINUTE_MS) * MINUTE_MS;
 
 const countCalendarDays = (timestamp, now) =>
   moment(now).startOf('day').diff(moment(timestamp).startOf('day'), 'days');

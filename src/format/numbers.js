@@ -2,6 +2,7 @@ import { i18n } from '../i18n';
 import { getLocale } from './locale';
 
 export const MINUS_SIGN = '−';
+const MAX_EXACT_DECIMALS = 4;
 const MISSING_VALUE = '–';
 const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
 
@@ -43,6 +44,13 @@ export const formatNumber = (value, { decimals = 0, signed = false } = {}) => {
 /** "4,312" or "228.50". `decimals` is the commodity's `priceDecimals`. */
 export const formatPrice = (value, decimals = 2) =>
   formatNumber(value, { decimals });
+
+/** Formats a typed price with `minDecimals`, or with more where rounding would change it. */
+export const formatExactPrice = (price, minDecimals) =>
+  minDecimals >= MAX_EXACT_DECIMALS ||
+  roundDecimal(price, minDecimals) === price
+    ? formatPrice(price, minDecimals)
+    : formatExactPrice(price, minDecimals + 1);
 
 /** "+2.2%" for a `value` of 2.2. */
 export const formatPercent = (value, { decimals = 1, signed = true } = {}) =>

@@ -2,9 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ERROR_KIND } from '../api/ApiError';
-import { formatDateTime } from '../format';
-
-const MINUTE_MS = 60_000;
+import { formatDateTime, roundUpToMinute } from '../format';
 
 const ERROR_KEYS = {
   [ERROR_KIND.network]: 'offline',
@@ -23,10 +21,8 @@ export const useErrorMessage = () => {
   return useCallback(
     error => {
       if (error.kind === ERROR_KIND.rateLimited && error.retryAt) {
-        // Rounds up, so that an attempt at the displayed minute is accepted.
-        const retryAt = Math.ceil(error.retryAt / MINUTE_MS) * MINUTE_MS;
         return t('errors.rateLimited.actionWithTime', {
-          time: formatDateTime(retryAt),
+          time: formatDateTime(roundUpToMinute(error.retryAt)),
         });
       }
       return t(`errors.${getErrorKey(error)}.action`);

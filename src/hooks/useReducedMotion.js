@@ -1,23 +1,20 @@
 import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-const listeners = new Set();
+import { createEmitter } from '../services/createEmitter';
+
+const { subscribe, emit } = createEmitter();
 let isMotionReduced = false;
 
 const updateSetting = isEnabled => {
   isMotionReduced = isEnabled;
-  listeners.forEach(listener => listener());
+  emit();
 };
 
 // The native read is asynchronous. One read at start-up gives every component
 // the value on its first render.
 AccessibilityInfo.isReduceMotionEnabled().then(updateSetting);
 AccessibilityInfo.addEventListener('reduceMotionChanged', updateSetting);
-
-const subscribe = listener => {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-};
 
 export const useReducedMotion = () =>
   useSyncExternalStore(subscribe, () => isMotionReduced);

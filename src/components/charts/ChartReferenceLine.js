@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
+import { formatExactPrice } from '../../format';
 import { fonts, radii, useTheme, useThemedStyles } from '../../theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import { MAX_AXIS_FONT_SCALE } from './AxisText';
-import { formatExactPrice } from './model/exactPrice';
 
 const TAG_PADDING = 2;
 

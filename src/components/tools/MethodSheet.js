@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
-import AppText from '../AppText';
 import BottomSheet from '../BottomSheet';
 import Disclaimer from '../Disclaimer';
 import IconTile from '../IconTile';
+import TopicRow from '../TopicRow';
 
 /** `topicIcons` maps the keys under `method` in `namespace` to their icons. */
 const MethodSheet = ({ namespace, topicIcons, ...sheetProps }) => {
@@ -13,15 +11,13 @@ const MethodSheet = ({ namespace, topicIcons, ...sheetProps }) => {
   return (
     <BottomSheet title={t('tools:method')} {...sheetProps}>
       {Object.entries(topicIcons).map(([topic, icon]) => (
-        <View key={topic} accessible style={styles.topic}>
+        <TopicRow
+          key={topic}
+          title={t(`method.${topic}.title`)}
+          text={t(`method.${topic}.text`)}
+        >
           <IconTile icon={icon} />
-          <View style={styles.texts}>
-            <AppText variant="bodyStrong">{t(`method.${topic}.title`)}</AppText>
-            <AppText variant="bodySmall" color="textSecondary">
-              {t(`method.${topic}.text`)}
-            </AppText>
-          </View>
-        </View>
+        </TopicRow>
       ))}
       <Disclaimer />
     </BottomSheet>
@@ -29,8 +25,3 @@ const MethodSheet = ({ namespace, topicIcons, ...sheetProps }) => {
 };
 
 export default MethodSheet;
-
-const styles = StyleSheet.create({
-  topic: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.xs },
-  texts: { flex: 1, gap: 2 },
-});

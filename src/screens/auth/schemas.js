@@ -1,4 +1,3 @@
-/* global TextEncoder */
 import * as z from 'zod';
 
 import {
@@ -7,12 +6,9 @@ import {
   zPassword,
   zPasswordResetConfirmation,
 } from '../../api/generated/schemas';
+import { countCharacters, countUtf8Bytes } from '../../format';
 
 export const MIN_PASSWORD_LENGTH = zPassword.minLength;
-
-// The server counts characters for the minimum and UTF-8 bytes for the maximum.
-const countCharacters = text => Array.from(text).length;
-const countUtf8Bytes = text => new TextEncoder().encode(text).length;
 
 // Each message is a key under `validation` in the auth namespace.
 const email = z
@@ -39,6 +35,7 @@ export const setPasswordSchema = z.object({
     .overwrite(code => code.replace(/\s/g, ''))
     .regex(/^\d+$/, 'codeRequired')
     .max(zPasswordResetConfirmation.shape.code.maxLength, 'codeRequired'),
+  // The server counts characters for the minimum and bytes for the maximum.
   password: z
     .string()
     .refine(

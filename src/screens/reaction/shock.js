@@ -1,6 +1,5 @@
 import { zReactionRequest } from '../../api/generated/schemas';
-import { formatExactPrice } from '../../components/charts/model/exactPrice';
-import { MINUS_SIGN } from '../../format';
+import { formatExactPrice, MINUS_SIGN } from '../../format';
 
 const SIGNED_TEXT_PATTERN = /^\s*(?:([-−–])|\+)?(.*)/;
 

@@ -1,7 +1,7 @@
-/* global TextEncoder */
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import * as z from 'zod';
 import { describeSchemaError, parseJson } from '../../api/parsing';
+import { countUtf8Bytes } from '../../format';
 import { migrateRecord, STORAGE_VERSION } from './migrations';
 
 const KEY_PREFIX = 'store/';
@@ -13,8 +13,6 @@ const envelopeSchema = z.object({
   version: z.int().positive(),
   value: z.unknown(),
 });
-
-export const countBytes = text => new TextEncoder().encode(text).length;
 
 /** A deep comparison that skips the parts that are the same object. */
 const isUnchanged = (storedValue, value) =>
@@ -60,7 +58,7 @@ export const createRecordStorage = ({ storage, crashReporter }) => {
 
   const writeRecord = async (name, value) => {
     const text = JSON.stringify({ version: STORAGE_VERSION, value });
-    if (countBytes(text) <= MAX_RECORD_BYTES) {
+    if (countUtf8Bytes(text) <= MAX_RECORD_BYTES) {
       await storage.setItem(KEY_PREFIX + name, text);
     } else {
       await storage.removeItem(KEY_PREFIX + name);

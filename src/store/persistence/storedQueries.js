@@ -13,7 +13,7 @@ import {
   zNewsList,
 } from '../../api/generated/schemas';
 import { briefingDetailSchema, conversationSchema } from '../../api/schemas';
-import { countBytes } from './recordStorage';
+import { countUtf8Bytes } from '../../format';
 
 const MAX_LIST_BYTES = 1_800_000;
 
@@ -69,7 +69,7 @@ const limitPages = weakMapMemoize(data => {
   let limitedData = data;
   while (
     limitedData.pages?.length > 1 &&
-    countBytes(JSON.stringify(limitedData)) > MAX_LIST_BYTES
+    countUtf8Bytes(JSON.stringify(limitedData)) > MAX_LIST_BYTES
   ) {
     limitedData = dropLastPage(limitedData);
   }

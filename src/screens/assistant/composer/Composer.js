@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import IconButton from '../../../components/IconButton';
+import { countCharacters } from '../../../format';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import {
   answerStopped,
@@ -26,7 +27,7 @@ import { usePrompt } from '../usePrompt';
 import ComposerStatus from './ComposerStatus';
 import FollowUps from './FollowUps';
 import LengthCounter from './LengthCounter';
-import { countCharacters, MAX_QUESTION_LENGTH } from './questionLength';
+import { MAX_QUESTION_LENGTH } from './questionLength';
 
 /** Leaves room for the header and the keyboard on the smallest phone. */
 const MAX_INPUT_TO_WINDOW_RATIO = 0.15;

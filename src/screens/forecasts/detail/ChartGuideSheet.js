@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
 import BottomSheet from '../../../components/BottomSheet';
 import IconTile from '../../../components/IconTile';
-import { spacing } from '../../../theme';
+import TopicRow from '../../../components/TopicRow';
 import FanIllustration from './FanIllustration';
 
 const TOPICS = [
@@ -23,25 +21,18 @@ const ChartGuideSheet = sheetProps => {
   return (
     <BottomSheet title={t('guide.title')} {...sheetProps}>
       {TOPICS.map(({ id, icon }) => (
-        <View key={id} accessible style={styles.topic}>
+        <TopicRow
+          key={id}
+          title={t(`guide.${id}.title`)}
+          text={t(`guide.${id}.text`)}
+        >
           <IconTile icon={icon} size={TILE_SIZE}>
             <FanIllustration emphasizedPart={id} />
           </IconTile>
-          <View style={styles.texts}>
-            <AppText variant="bodyStrong">{t(`guide.${id}.title`)}</AppText>
-            <AppText variant="bodySmall" color="textSecondary">
-              {t(`guide.${id}.text`)}
-            </AppText>
-          </View>
-        </View>
+        </TopicRow>
       ))}
     </BottomSheet>
   );
 };
 
 export default ChartGuideSheet;
-
-const styles = StyleSheet.create({
-  topic: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.xs },
-  texts: { flex: 1, gap: 2 },
-});

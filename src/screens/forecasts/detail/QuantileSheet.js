@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { QUANTILE_NAMES } from '../../../api/schemas';
 import AppText from '../../../components/AppText';
 import BottomSheet from '../../../components/BottomSheet';
 import DataTable from '../../../components/DataTable';
 import Disclaimer from '../../../components/Disclaimer';
 import { formatDate, formatPrice, formatPriceUnit } from '../../../format';
-import { listQuantileRows, QUANTILES } from './quantileTable';
+import { listQuantileRows } from './quantileTable';
 import ShareCsvButton from './ShareCsvButton';
 
 const CHARACTER_WIDTH = 8.8;
@@ -22,14 +23,14 @@ const QuantileTable = ({ commodity, forecast }) => {
   return (
     <DataTable
       minColumnWidth={characterCount * CHARACTER_WIDTH}
-      columns={['date', ...QUANTILES].map(column => ({
+      columns={['date', ...QUANTILE_NAMES].map(column => ({
         title: t(`quantiles.columns.${column}`),
       }))}
       rows={listQuantileRows(forecast).map(row => ({
         key: row.date,
         cells: [
           formatDate(row.date),
-          ...QUANTILES.map(quantile => ({
+          ...QUANTILE_NAMES.map(quantile => ({
             text: formatPrice(row[quantile], commodity.priceDecimals),
             isStrong: quantile === 'p50',
           })),

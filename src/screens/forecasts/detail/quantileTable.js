@@ -1,9 +1,8 @@
 import Papa from 'papaparse';
 
+import { QUANTILE_NAMES } from '../../../api/schemas';
 import { formatPriceUnit, roundDecimal } from '../../../format';
 import { i18n } from '../../../i18n';
-
-export const QUANTILES = ['p10', 'p25', 'p50', 'p75', 'p90'];
 
 /** Papa Parse's default pattern misses text with a line break or leading whitespace. */
 const FORMULA_PATTERN = /^\s*[=+\-@\t\r]/;
@@ -54,12 +53,12 @@ export const createQuantileCsv = ({
   );
   const table = Papa.unparse(
     {
-      fields: ['date', ...QUANTILES].map(column =>
+      fields: ['date', ...QUANTILE_NAMES].map(column =>
         t(`quantiles.columns.${column}`),
       ),
       data: listQuantileRows(forecast).map(row => [
         row.date,
-        ...QUANTILES.map(quantile => formatCell(row[quantile])),
+        ...QUANTILE_NAMES.map(quantile => formatCell(row[quantile])),
       ]),
     },
     { delimiter: decimalSeparator === ',' ? ';' : ',' },

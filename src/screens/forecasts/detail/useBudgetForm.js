@@ -3,8 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { zBudgetInput } from '../../../api/generated/schemas';
-import { formatExactPrice } from '../../../components/charts/model/exactPrice';
-import { formatPrice, formatPriceUnit, parseDecimal } from '../../../format';
+import {
+  formatExactPrice,
+  formatPrice,
+  formatPriceUnit,
+  parseDecimal,
+} from '../../../format';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import {
@@ -25,7 +29,7 @@ const getOutlierKind = (price, lastPrice) => {
 /** The form of a budget price. `form.status` holds the message of a failed request. */
 export const useBudgetForm = ({ budget, commodity, lastPrice }) => {
   const { t } = useTranslation('forecasts');
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const getErrorMessage = useErrorMessage();
   const [saveBudget] = useSaveBudgetMutation();
   const [deleteBudget, { isLoading: isRemoving }] = useDeleteBudgetMutation();
@@ -37,7 +41,7 @@ export const useBudgetForm = ({ budget, commodity, lastPrice }) => {
     const outlierKind = getOutlierKind(price, lastPrice);
     return (
       !outlierKind ||
-      confirm({
+      requestConfirmation({
         icon: 'alert-outline',
         title: t('budget.outlier.title', {
           price: formatBudget(price),
@@ -96,7 +100,7 @@ export const useBudgetForm = ({ budget, commodity, lastPrice }) => {
   };
 
   const removeBudget = async () => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       icon: 'trash-can-outline',
       title: t('budget.removal.title'),
       message: t('budget.removal.message'),
