@@ -123,6 +123,18 @@ describe('the hourly limit', () => {
     expect(screen.queryByText(/limit reached/)).toBeNull();
   });
 
+  test('lifts on resume if its time passed while timers were suspended', async () => {
+    rejectWithLimit();
+    await askQuestion();
+
+    await app.setAppState('background');
+    jest.setSystemTime(Date.now() + RETRY_AFTER_MS);
+    await app.setAppState('active');
+    await advanceTime(0);
+
+    expect(getButton('Send')).toBeEnabled();
+  });
+
   test('does not overwrite another draft', async () => {
     rejectWithLimit();
     await typeQuestion('and cocoa');

@@ -4,30 +4,35 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import AppText from '../../../components/AppText';
 import Notice from '../../../components/Notice';
-import { formatTime } from '../../../format';
+import { formatTime, roundUpToMinute } from '../../../format';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import {
   quotaExpired,
   selectQuota,
 } from '../../../store/slices/assistantSlice';
 
-const MINUTE_MS = 60_000;
+const REMAINING_COUNT_TIMEOUT_MS = 60_000;
 const MAX_VISIBLE_REMAINING_COUNT = 5;
 
 /** The limit is a sliding window, so a remaining count is only valid briefly. */
 const useQuota = () => {
   const dispatch = useDispatch();
   const quota = useSelector(selectQuota);
+  // Restarts the timer, which on Android does not count the phone's sleep.
+  const hasLimitEnded = useCurrentTime() >= quota?.retryAt;
 
   useEffect(() => {
     if (!quota) {
       return undefined;
     }
-    const delayMs = quota.retryAt ? quota.retryAt - Date.now() : MINUTE_MS;
+    const delayMs = quota.retryAt
+      ? quota.retryAt - Date.now()
+      : REMAINING_COUNT_TIMEOUT_MS;
     const timer = setTimeout(() => dispatch(quotaExpired()), delayMs);
     return () => clearTimeout(timer);
-  }, [dispatch, quota]);
+  }, [dispatch, hasLimitEnded, quota]);
 
   return quota ?? {};
 };
@@ -40,7 +45,7 @@ const ComposerStatus = () => {
   const limitMessage =
     retryAt &&
     t('composer.limitReached', {
-      time: formatTime(Math.ceil(retryAt / MINUTE_MS) * MINUTE_MS),
+      time: formatTime(roundUpToMinute(retryAt)),
     });
   useAnnouncement(limitMessage);
 
