@@ -41,6 +41,11 @@ it('draws a saved budget on the fan chart', async () => {
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('230.00');
 });
 
+it('requests a Done key, which the iOS number pad otherwise lacks', async () => {
+  await openWheatForecast();
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveProp('enterKeyHint', 'done');
+});
+
 it('shows the probability of the selected horizon', async () => {
   await openWheatForecast();
   await saveBudget('230');
