@@ -36,7 +36,9 @@ func buildColumns(sheet *table.Sheet, headerRows []table.Row) []column {
 		for _, row := range headerRows {
 			if header := row.GetCell(index).Text; header != "" && !slices.Contains(current.headers, header) {
 				current.headers = append(current.headers, header)
-				if name := toBaseName(header); name != "" {
+				// A hashtag such as "#item+unit" annotates the header above it.
+				isTag := current.name != "" && strings.HasPrefix(header, "#")
+				if name := toBaseName(header); name != "" && !isTag {
 					current.name = name
 				}
 			}
@@ -95,7 +97,8 @@ func findColumn(columns []column, flag, reference string) (column, error) {
 	case 1:
 		return matches[0], nil
 	case 0:
-		return column{}, problem.New(location, "has no column %q; pass %s with one of: %s", reference, flag, formatChoices(columns))
+		similar := preferItems(columns, func(c column) bool { return strings.Contains(normalizeName(c.joinHeaders()), normalizeName(reference)) })
+		return column{}, problem.New(location, "has no column %q; pass %s with one of: %s", reference, flag, formatChoices(similar))
 	default:
 		return column{}, problem.New(location, "has several columns %q; pass %s with the letter of one: %s", reference, flag, formatChoices(matches))
 	}

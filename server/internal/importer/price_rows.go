@@ -13,10 +13,9 @@ const extraFieldsFormat = "has more fields than the header; put quotation marks 
 // and counts the others as skipped.
 func (r *priceReader) selectPriceRows(filter rowFilter) []table.Row {
 	rows := make([]table.Row, 0, len(r.bodyRows))
-	for index, row := range r.bodyRows {
+	for _, row := range r.bodyRows {
 		switch {
 		case r.isAnnotation(row):
-			r.checkRepeatedHeader(row, r.bodyRows[index+1:])
 			r.annotationRows = append(r.annotationRows, row)
 			r.skipped.AnnotationCount++
 		case !filter.matches(row):
@@ -43,26 +42,15 @@ func (r *priceReader) isAnnotation(row table.Row) bool {
 	if dateShapePattern.MatchString(dateCell.Text) || dateCell.IsDate() {
 		return false
 	}
+	if summaryPattern.MatchString(dateCell.Text) && !slices.ContainsFunc(row.Cells, table.Cell.IsDate) {
+		return true
+	}
 	if index := findAnnotationIndex(row); index >= 0 && (index == r.dateColumn.index || !dateCell.HasText()) {
 		return true
 	}
 	// A date in another column shows a row whose cells have moved.
 	hasDateAndNumber := slices.ContainsFunc(row.Cells, table.Cell.IsDate) && slices.ContainsFunc(row.Cells, table.Cell.IsNumber)
 	return !hasDateAndNumber && !row.GetCell(r.valueColumn.index).IsNumber()
-}
-
-// checkRepeatedHeader refuses a second table below the first one.
-func (r *priceReader) checkRepeatedHeader(row table.Row, followingRows []table.Row) {
-	repeatsHeader := func(c column) bool {
-		return slices.Contains(mapSlice(c.headers, normalizeName), normalizeName(c.getText(row)))
-	}
-	isHeader := repeatsHeader(r.dateColumn) || dateNamePattern.MatchString(normalizeName(r.dateColumn.getText(row)))
-	if r.dateColumn.getText(row) == "" {
-		isHeader = findAnnotationIndex(row) < 0 && len(followingRows) > 0 && followingRows[0].GetCell(r.dateColumn.index).IsDate()
-	}
-	if cell := row.GetCell(r.valueColumn.index); isHeader && !notation.IsMissing(cell.Text) && !cell.IsDate() && !repeatsHeader(r.valueColumn) {
-		r.problems.Add(r.valueColumn.locateCell(row), "starts a second table with another header; save each table in its own file")
-	}
 }
 
 // hasShiftedValue reports whether an unquoted delimiter has split the price of a

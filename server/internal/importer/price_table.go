@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strconv"
 
+	"sheaf/server/internal/importer/inputfile"
 	"sheaf/server/internal/importer/notation"
 	"sheaf/server/internal/importer/problem"
 	"sheaf/server/internal/importer/table"
@@ -56,16 +57,38 @@ func selectPriceTable(sheets []*table.Sheet, options PriceOptions) (*priceTable,
 	case 1:
 		return tables[0], nil
 	case 0:
-		return nil, problem.New(location, "has no row with both a date, such as 2026-12-31, and a number; "+
-			"a text file needs commas, semicolons or tabs between its columns, and a flag such as --encoding windows-1252 unless it is UTF-8")
+		if len(sheets) == 1 {
+			location = sheets[0].Location
+		}
+		return nil, problem.New(location, "has no row with both a date, such as 2026-12-31, and a number%s", suggestTextFix(sheets[0]))
 	default:
 		names := mapSlice(tables, func(t *priceTable) string { return strconv.Quote(t.sheet.Location.Sheet) })
 		return nil, problem.New(location, "several sheets could hold the prices; pass --sheet with one of: %s", formatChoices(names))
 	}
 }
 
+// suggestTextFix names the likely reason why a text file has no data row, or returns "".
+func suggestTextFix(sheet *table.Sheet) string {
+	isUndecodable := func(row table.Row) bool {
+		return slices.ContainsFunc(row.Cells, func(cell table.Cell) bool { return inputfile.IsUndecodable(cell.Text) })
+	}
+	switch {
+	case sheet.Delimiter == 0:
+		return ""
+	case slices.ContainsFunc(sheet.Rows, isUndecodable):
+		return "; it " + inputfile.UndecodableMessage
+	case table.CountColumns(sheet.Rows) == 1:
+		return ", separated by a comma, a semicolon or a tab"
+	default:
+		return ""
+	}
+}
+
 // findPriceTable returns nil if sheet has neither a data row nor a date header.
 func findPriceTable(sheet *table.Sheet, dateHeader string) (*priceTable, error) {
+	if err := unpivotMonthGrid(sheet); err != nil {
+		return nil, err
+	}
 	profile := profileSheet(sheet)
 	if profile.dataRowCount == 0 && joinDateParts(sheet) {
 		profile = profileSheet(sheet)

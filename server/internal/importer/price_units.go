@@ -2,6 +2,7 @@ package importer
 
 import (
 	"cmp"
+	"regexp"
 	"slices"
 
 	"golang.org/x/text/currency"
@@ -11,6 +12,9 @@ import (
 	"sheaf/server/internal/importer/table"
 	"sheaf/server/internal/oapi"
 )
+
+// indexBasePattern matches the unit of a price index, such as "2015=100".
+var indexBasePattern = regexp.MustCompile(`\d{4} ?= ?100\b`)
 
 // priceLabel is a currency and a unit as a file states them. Either may be empty.
 type priceLabel struct {
@@ -66,6 +70,9 @@ func (r *priceReader) listSeriesLabels(rows []table.Row, numbers []notation.Numb
 		label := parsePriceLabel(text, c.locateCell(row))
 		if _, err := currency.ParseISO(text); err == nil && currencyNamePattern.MatchString(c.name) {
 			label.currency = cmp.Or(label.currency, text)
+		}
+		if label.currency == "" && label.unit == "" {
+			label.unit = indexBasePattern.FindString(text)
 		}
 		labels = append(labels, label)
 	}

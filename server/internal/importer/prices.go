@@ -2,6 +2,7 @@ package importer
 
 import (
 	"fmt"
+	"slices"
 	"strings"
 
 	"sheaf/server/internal/calendar"
@@ -90,6 +91,10 @@ func (r *priceReader) readSeries(filter rowFilter) (*Prices, error) {
 	if err := r.checkSingleSeries(rows, filter); err != nil {
 		return nil, err
 	}
+	if len(rows) > 1 && !slices.ContainsFunc(rows, func(row table.Row) bool { return !isCropYear(row.GetCell(r.dateColumn.index)) }) {
+		return nil, problem.New(r.dateColumn.locateCell(rows[0]), cropYearMessage)
+	}
+	r.checkHeadings(rows)
 	valueCells := r.valueColumn.selectCells(rows)
 	numbers := r.parseNumbers(valueCells, false)
 	if !r.priceOptions.IgnoreFileUnits {

@@ -110,6 +110,9 @@ func TestReadPrices_MonthlyStatistics(t *testing.T) {
 		},
 		"year and month names": {content: "Erzeugerpreise;;\n;;Weizen;Veränderung\n;;EUR/t;in (%)\n2026;November;215,5;+0,4\n;Dezember;218\n;Jahresdurchschnitt;216\n" +
 			"2027;Januar;...\n__________\n© Amt, 2027\nStand: 04.01.2027\n"},
+		"year and month codes":   {content: "Year,Period,Value\n2026,M11,215.5\n2026,M12,218\n"},
+		"marketing year rows":    {content: "Program,Year,Period,Value\nSURVEY,2026,MARKETING YEAR,216\nSURVEY,2026,NOV,215.5\nSURVEY,2026,DEC,218\n"},
+		"French headers":         {content: "Année;Mois;Valeur\n2026;11;215,5\n2026;12;218\n"},
 		"year and month numbers": {content: "Year,Month,Wheat\n2026,11,215.5\n2026,12,218\n"},
 		"year, month and day":    {content: "Year,Month,Day,Wheat\n2026,11,1,215.5\n2026,12,1,218\n"},
 	} {

@@ -42,23 +42,23 @@ const weekdayExpression = `(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|(?:mon|
 
 var weekdayPattern = regexp.MustCompile(`^` + weekdayExpression + `[, ]+|[, ]+\(?` + weekdayExpression + `\)?$`)
 
-// monthNames holds the English and German names of each month.
+// monthNames holds the English, German, French and Spanish names of each month.
 var monthNames = [12][]string{
-	{"jan", "january", "januar", "jän", "jänner"},
-	{"feb", "february", "februar", "febr"},
-	{"mar", "march", "mär", "märz", "mrz", "maerz"},
-	{"apr", "april"},
-	{"may", "mai"},
-	{"jun", "june", "juni"},
-	{"jul", "july", "juli"},
-	{"aug", "august"},
-	{"sep", "sept", "september"},
-	{"oct", "october", "okt", "oktober"},
-	{"nov", "november"},
-	{"dec", "december", "dez", "dezember"},
+	{"jan", "january", "januar", "jän", "jänner", "janv", "janvier", "ene", "enero"},
+	{"feb", "february", "februar", "febr", "févr", "février", "febrero"},
+	{"mar", "march", "mär", "märz", "mrz", "maerz", "mars", "marzo"},
+	{"apr", "april", "avr", "avril", "abr", "abril"},
+	{"may", "mai", "mayo"},
+	{"jun", "june", "juni", "juin", "junio"},
+	{"jul", "july", "juli", "juil", "juillet", "julio"},
+	{"aug", "august", "août", "ago", "agosto"},
+	{"sep", "sept", "september", "septembre", "septiembre"},
+	{"oct", "october", "okt", "oktober", "octobre", "octubre"},
+	{"nov", "november", "novembre", "noviembre"},
+	{"dec", "december", "dez", "dezember", "déc", "décembre", "dic", "diciembre"},
 }
 
-// ParseMonthName parses an English or German month name or its abbreviation.
+// ParseMonthName parses a month name or its abbreviation.
 func ParseMonthName(text string) (time.Month, bool) {
 	name := strings.TrimSuffix(strings.ToLower(text), ".")
 	index := slices.IndexFunc(monthNames[:], func(names []string) bool { return slices.Contains(names, name) })

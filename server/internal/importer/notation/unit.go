@@ -9,11 +9,12 @@ import (
 )
 
 const (
-	currencyExpression = `us ?\$|[€$£¥¢]|(?:us |euro ?)?cents?|usc|usx|gbx|ct|pence|euros?|(?:us )?dollars?|` +
+	currencyExpression = `(?:us ?|r|ca?|au?|nz)\$|[€$£¥¢]|(?:us |euro ?)?cents?|usc|usx|gbx|ct|pence|ppl|euros?|(?:us )?dollars?|` +
 		`eur|usd|gbp|chf|pln|dkk|sek|nok|czk|huf|ron|uah|rub|cad|aud|nzd|brl|ars|mxn|cny|jpy|inr|myr|thb|zar`
-	unitExpression = `(?:1000|100|50) ?(?:kg|kilograms?)|(?:metric|short)[ _]ton(?:ne)?s?|tonne[ns]?|toneladas?|tons?|mt|dt|t|` +
-		`kilogramm?s?|kilos?|kg|pounds?|lbs?|cwt|bushels?|bu|(?:100 ?)?(?:litres?|liters?|l)|hl|gallons?|bbl|head`
-	perExpression = `(?: ?/ ?| (?:per|pro|je) )`
+	unitExpression = `\d+ ?(?:kg|kilograms?|g|lbs?|ml)|(?:metric|short)[ _]ton(?:ne)?s?|tonne[ns]?|toneladas?|tons?|mt|dt|t|` +
+		`kilogramm?s?|kilos?|kg|pounds?|lbs?|cwt|bushels?|bu|(?:100 ?)?(?:litres?|liters?|l)|hl|gallons?|bbl|head|` +
+		`(?:troy )?oz|dozen|arrobas?|sacas?|litros?`
+	perExpression = `(?: ?/ ?| (?:per|pro|je|par|por) )`
 	// \b is ASCII-only in Go, and does not separate an underscore.
 	wordStart = `(?:^|[^\pL])`
 	wordEnd   = `(?:$|[^\pL])`
@@ -21,8 +22,9 @@ const (
 
 var (
 	priceLabelPattern = regexp.MustCompile(`(?i)^(?:` + currencyExpression + `)(?: ?` + perExpression + `(?:` + unitExpression + `))?$`)
-	currencyPattern   = regexp.MustCompile(`(?i)` + wordStart + `(` + currencyExpression + `)` + wordEnd)
-	unitPattern       = regexp.MustCompile(`(?i)^\(?(` + unitExpression + `)\)?$|(?:` + perExpression + `|` +
+	// In "c/kg" and "p/kg", the letter stands for cents or pence.
+	currencyPattern = regexp.MustCompile(`(?i)` + wordStart + `(?:(` + currencyExpression + `)|([cp])/(?:` + unitExpression + `))` + wordEnd)
+	unitPattern     = regexp.MustCompile(`(?i)^\(?(` + unitExpression + `)\)?$|(?:` + perExpression + `|` +
 		wordStart + `(?:` + currencyExpression + `) )(` + unitExpression + `)` + wordEnd)
 	labelSuffixPattern = regexp.MustCompile(`(?i)(?:` + wordStart + `(?:in )?(?:` + currencyExpression + `)|` +
 		perExpression + `(?:` + unitExpression + `))` + wordEnd + `.*`)
@@ -32,13 +34,14 @@ var (
 	codesByCurrencyName = map[string][]string{
 		"€": {"EUR"}, "euro": {"EUR"}, "£": {"GBP"}, "¥": {"JPY", "CNY"},
 		"$": dollarCodes, "dollar": dollarCodes, "us$": {"USD"}, "usdollar": {"USD"},
+		"r$": {"BRL"}, "c$": {"CAD"}, "ca$": {"CAD"}, "a$": {"AUD"}, "au$": {"AUD"}, "nz$": {"NZD"},
 	}
 	namesByUnit = map[oapi.Unit][]string{
 		oapi.UnitT:        {"t", "mt", "ton", "tonne", "tonnen", "tonelada", "metricton", "metrictonne", "1000kg", "1000kilogram"},
 		oapi.UnitN100Kg:   {"100kg", "100kilogram", "dt"},
-		oapi.UnitKg:       {"kg", "kilo", "kilogram", "kilogramm"},
-		oapi.UnitLb:       {"lb", "pound"},
-		oapi.UnitCwt:      {"cwt"},
+		oapi.UnitKg:       {"kg", "1kg", "kilo", "kilogram", "kilogramm"},
+		oapi.UnitLb:       {"lb", "1lb", "pound"},
+		oapi.UnitCwt:      {"cwt", "100lb"},
 		oapi.UnitShortTon: {"shortton", "ton"},
 		oapi.UnitBu:       {"bu", "bushel"},
 	}

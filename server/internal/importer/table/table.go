@@ -74,6 +74,8 @@ type Row struct {
 	// Number is the row number in a workbook, or the line number in a CSV file.
 	Number int
 	Cells  []Cell
+	// sourceIndexes holds the file's column index of each cell after SelectColumns.
+	sourceIndexes []int
 }
 
 // GetCell returns the cell at columnIndex, which is empty outside of the row.
@@ -88,6 +90,16 @@ func (r Row) GetCell(columnIndex int) Cell {
 func (r *Row) SetCell(columnIndex int, cell Cell) {
 	r.Cells = append(r.Cells, make([]Cell, max(columnIndex+1-len(r.Cells), 0))...)
 	r.Cells[columnIndex] = cell
+}
+
+// SelectColumns returns a row of the cells at columnIndexes, whose locations
+// still refer to the file.
+func (r Row) SelectColumns(columnIndexes []int) Row {
+	selected := Row{Number: r.Number, sourceIndexes: columnIndexes}
+	for _, columnIndex := range columnIndexes {
+		selected.Cells = append(selected.Cells, r.GetCell(columnIndex))
+	}
+	return selected
 }
 
 // Sheet is a worksheet, or the content of a CSV file.
@@ -175,6 +187,8 @@ func (s *Sheet) LocateCell(row Row, columnIndex int, header string) problem.Loca
 	rowNumber, columnNumber := row.Number, columnIndex+1
 	if s.sourceRowNumbers != nil {
 		rowNumber, columnNumber = s.sourceRowNumbers[columnIndex], row.Number
+	} else if columnIndex < len(row.sourceIndexes) {
+		columnNumber = row.sourceIndexes[columnIndex] + 1
 	}
 	location := s.Location
 	location.Row, location.Column = rowNumber, formatColumnLetter(columnNumber)
