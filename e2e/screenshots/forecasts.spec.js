@@ -16,6 +16,11 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const openLink = (page, url) =>
   page.evaluate(link => window.sheafServices.linking.emitUrl(link), url);
 
+const scrollToTop = (page, testId) =>
+  page.getByTestId(testId).evaluate(element => {
+    element.scrollTop = 0;
+  });
+
 test('forecast list', async ({ page }) => {
   await signIn(page, await createUser(TEST_LOGINS.everything));
   for (const name of ['Cocoa', 'Wheat']) {
@@ -23,9 +28,7 @@ test('forecast list', async ({ page }) => {
     await pressButton(page, 'Add to favourites');
     await pressButton(page, 'Back');
   }
-  await page.getByTestId('forecast-list').evaluate(list => {
-    list.scrollTop = 0;
-  });
+  await scrollToTop(page, 'forecast-list');
   await captureWithText(page, 'forecast-list', 'Favourites');
 
   await pressButton(page, 'Dairy');
@@ -47,6 +50,7 @@ test('forecast detail', async ({ page }) => {
   await captureScreen(page, 'forecast-detail');
 
   await page.getByRole('radio', { name: '26 weeks' }).click();
+  await scrollToTop(page, 'forecast-detail');
   await dragAcrossFanChart(page, 0.7);
   await captureScreen(page, 'forecast-detail-crosshair');
   await page.mouse.up();

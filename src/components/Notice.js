@@ -31,7 +31,13 @@ const Notice = ({
   useAnnouncement(isError && message);
 
   return (
-    <View style={[styles.notice, { backgroundColor: background }, style]}>
+    <View
+      style={[
+        styles.notice,
+        { backgroundColor: background, borderColor: foreground },
+        style,
+      ]}
+    >
       <Icon name={icon ?? defaultIcon} size={18} color={foreground} />
       <AppText
         role={isError ? 'alert' : undefined}

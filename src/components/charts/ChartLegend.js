@@ -23,13 +23,13 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
   item: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 5,
+    gap: 3,
     maxWidth: '100%',
   },
   label: { flexShrink: 1 },

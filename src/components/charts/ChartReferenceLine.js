@@ -20,12 +20,11 @@ const ChartReferenceLine = ({ layout, value, label, decimals }) => {
   const clampedY = Math.min(Math.max(y, layout.top), layout.bottom);
   const isInRange = y === clampedY;
   const height = layout.labelHeight + 2 * TAG_PADDING;
+  // A label for a value above the range stays clear of the divider's date.
+  const top = y < layout.top ? layout.top : clampedY - height / 2;
 
   return (
-    <View
-      testID="chart-reference-line"
-      style={[styles.container, { top: clampedY - height / 2 }]}
-    >
+    <View testID="chart-reference-line" style={[styles.container, { top }]}>
       <Svg width={layout.right} height={height}>
         {isInRange && (
           <Line

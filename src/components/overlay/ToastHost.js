@@ -57,6 +57,7 @@ const createStyles = ({ colors }) =>
     toast: { position: 'absolute', left: spacing.lg, right: spacing.lg },
     notice: {
       minHeight: sizes.control + spacing.sm,
+      borderWidth: 1,
       boxShadow: `0 6px 20px -4px ${colors.backdrop}`,
     },
   });

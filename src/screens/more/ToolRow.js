@@ -1,13 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
+import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import Tag from '../../components/Tag';
+import { useIsNarrowLayout } from '../../components/tools/useIsNarrowLayout';
 import { useHasEntitlement } from '../../hooks/useSession';
-import { maxFontScales } from '../../theme';
 
 const ToolRow = ({ tool, onPress }) => {
   const { t } = useTranslation('more');
   const isEntitled = useHasEntitlement(tool.entitlement);
+  const isNarrow = useIsNarrowLayout();
+  const lockIndicator = isNarrow ? (
+    <Icon name="lock" size={18} />
+  ) : (
+    <Tag icon="lock" label={t('common:locked')} />
+  );
   return (
     <ListRow
       icon={tool.icon}
@@ -17,15 +24,7 @@ const ToolRow = ({ tool, onPress }) => {
           ? `tools.${tool.entitlement}.description`
           : 'common:notEntitled',
       )}
-      trailing={
-        isEntitled ? undefined : (
-          <Tag
-            icon="lock"
-            label={t('common:locked')}
-            maxFontSizeMultiplier={maxFontScales.tabBar}
-          />
-        )
-      }
+      trailing={isEntitled ? undefined : lockIndicator}
       onPress={onPress}
     />
   );

@@ -1,6 +1,6 @@
 export default {
   title: 'Assistant',
-  subtitle: 'Answers from your provider’s data',
+  subtitle: 'From your provider’s data',
   newConversation: 'New conversation',
   openHistory: 'Conversation history',
   welcome: {
