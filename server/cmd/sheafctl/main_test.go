@@ -40,6 +40,7 @@ func TestProviderGuide_LeadsToAClientReadingAForecast(t *testing.T) {
 
 func TestDryRun_StoresNothing(t *testing.T) {
 	f := newFixture(t)
+	f.writeFile("short.md", "---\nweek: 2026-W14\n---\n## Wheat\nFirm.")
 	for writeCommand, readCommand := range map[string]string{
 		"prices import wheat-prices.csv" + wheatFlags: "prices export --commodity WHEAT",
 		"forecasts publish forecasts.json":            "forecasts list",
@@ -47,7 +48,6 @@ func TestDryRun_StoresNothing(t *testing.T) {
 		"briefings publish short.md":                  "briefings list",
 		"commodities set WHEAT --name Weizen":         "commodities list",
 	} {
-		f.writeFile("short.md", "---\nweek: 2026-W14\n---\n## Wheat\nFirm.")
 		expectedOutput := f.requireSuccess(readCommand)
 
 		assert.Contains(t, f.requireSuccess(writeCommand+" --dry-run"), "Dry run: nothing was stored.")

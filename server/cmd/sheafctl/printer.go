@@ -26,7 +26,8 @@ type printer struct {
 
 // errorReport is the JSON form of an error.
 type errorReport struct {
-	Message string `json:"message"`
+	Message string   `json:"message"`
+	Hints   []string `json:"hints,omitempty"`
 	*problem.List
 }
 
@@ -52,14 +53,18 @@ func (p *printer) printError(err error) {
 	if apiError, ok := errors.AsType[*providerclient.APIError](err); ok && apiError.Code == oapi.ErrorCodeUnauthenticated {
 		message = "the server does not accept " + apiKeyVariable + ": " + message
 	}
+	hints := findHints(message)
 	if p.isJSON {
 		problems, _ := errors.AsType[*problem.List](err)
 		// A failure to write to errorOutput cannot be reported.
-		_ = writeJSON(p.errorOutput, errorReport{message, problems})
+		_ = writeJSON(p.errorOutput, errorReport{message, hints, problems})
 		return
 	}
 	for line := range strings.SplitSeq(message, "\n") {
 		fmt.Fprintln(p.errorOutput, "sheafctl:", replaceControlCharacters(line))
+	}
+	for _, hint := range hints {
+		fmt.Fprintln(p.errorOutput, "hint:", hint)
 	}
 }
 

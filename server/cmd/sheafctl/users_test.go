@@ -55,7 +55,8 @@ func TestUsersErase_KeepsTheUserWithoutConfirmation(t *testing.T) {
 	f := newFixture(t)
 	email := f.CreateUser().Email
 
-	for _, f.input = range []string{"", "\n", "no\n"} {
+	for _, answer := range []string{"", "\n", "no\n"} {
+		f.input = answer
 		assert.Contains(t, f.requireFailure("users erase "+email), "Erase "+email)
 	}
 	assert.Contains(t, f.requireSuccess("users list"), email)
