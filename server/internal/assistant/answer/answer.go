@@ -122,7 +122,7 @@ func (s Services) loadCatalog(ctx context.Context, principal account.Principal) 
 }
 
 func (c *composer) compose(ctx context.Context) error {
-	handler := intentHandlers[c.query.Intent]
+	handler := c.selectHandler()
 	if handler.isGeneral {
 		return handler.compose(c, ctx)
 	}

@@ -53,13 +53,22 @@ var intentHandlers = map[oapi.Intent]intentHandler{
 	oapi.IntentUnsupported: {label: "Not understood", compose: (*composer).composeUnsupported, isGeneral: true},
 }
 
+// selectHandler returns the handler of the query's intent. An uncertain query
+// gets that of unsupported, which asks a clarifying question.
+func (c *composer) selectHandler() intentHandler {
+	if len(c.result.Candidates) > 0 {
+		return intentHandlers[oapi.IntentUnsupported]
+	}
+	return intentHandlers[c.query.Intent]
+}
+
 // formatLabel returns the tag that shows how the question was understood:
 // "Corn · Forecast · 26 weeks".
 func (c *composer) formatLabel() string {
 	if c.query.Intent == oapi.IntentUnsupported && c.result.UncoveredName != "" {
 		return capitalize(c.result.UncoveredName) + " · Not covered"
 	}
-	parts := append([]string{c.formatNamedSubjects(), intentHandlers[c.query.Intent].label}, c.labelDetails...)
+	parts := append([]string{c.formatNamedSubjects(), c.selectHandler().label}, c.labelDetails...)
 	return strings.Join(filterSlice(parts, func(part string) bool { return part != "" }), " · ")
 }
 

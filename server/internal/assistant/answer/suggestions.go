@@ -32,6 +32,8 @@ var questionsByIntent = map[oapi.Intent]string{
 	oapi.IntentRanking:   questionTopRiser,
 	oapi.IntentRevision:  questionRevision,
 	oapi.IntentAccuracy:  "Show the track record",
+	oapi.IntentSeasonal:  "Show the seasonal pattern",
+	oapi.IntentAdvice:    "Should I buy or wait?",
 	oapi.IntentNews:      questionNews,
 	oapi.IntentBriefing:  questionBriefing,
 	oapi.IntentKeyDates:  questionKeyDates,

@@ -15,10 +15,13 @@ func TestQuestionsByIntent_AreInterpretedAsThatIntent(t *testing.T) {
 	}
 }
 
-func TestComposeUnsupported_OffersCandidatesOfUncertainQuestion(t *testing.T) {
-	c := composer{result: interpret.Result{Candidates: []oapi.Intent{oapi.IntentNews, oapi.IntentHelp, oapi.IntentForecast}}}
+func TestCompose_OffersCandidatesOfUncertainQuestion(t *testing.T) {
+	c := composer{
+		query:  interpret.Query{Intent: oapi.IntentNews},
+		result: interpret.Result{Candidates: []oapi.Intent{oapi.IntentNews, oapi.IntentHelp, oapi.IntentForecast}},
+	}
 
-	assert.NoError(t, c.composeUnsupported(t.Context()))
+	assert.NoError(t, c.compose(t.Context()))
 
 	assert.Contains(t, c.answer.Text, "I’m not sure that I understood.")
 	assert.Equal(t, []string{questionNews, questionForecast}, c.answer.Suggestions)

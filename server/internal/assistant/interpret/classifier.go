@@ -17,9 +17,12 @@ const (
 	// that no intent depends on a single word.
 	dropoutRate = 0.5
 	// minScale is the scale of a feature that all classes share, or that is untrained.
-	minScale = 0.1
+	minScale = 0.2
 	// puritySmoothing lowers the scale of features that few examples have.
 	puritySmoothing = 2.0
+	// temperature divides the scores of a prediction. Without it, they are
+	// overconfident, because training sees only the features that dropout retains.
+	temperature = 1 / (1 - dropoutRate)
 )
 
 // intentFollowUp is the class of fragments such as "and corn?", which keep the
@@ -113,7 +116,7 @@ func initializeParameters(trainingSet []labeledFeatures) map[string]*featurePara
 }
 
 func updateWeights(features []activeFeature, expected oapi.Intent, learningRate float64) {
-	gradient := computeProbabilities(features)
+	gradient := computeProbabilities(features, 1)
 	gradient[slices.Index(classes[:], expected)]--
 	for _, feature := range features {
 		*feature.weights = addScaled(*feature.weights, gradient, -learningRate*feature.value)
@@ -123,7 +126,7 @@ func updateWeights(features []activeFeature, expected oapi.Intent, learningRate 
 // predict returns all classes in descending order of probability.
 func (c *classifier) predict(features featureVector) []prediction {
 	predictions := make([]prediction, len(classes))
-	for index, probability := range computeProbabilities(c.encodeFeatures(features)) {
+	for index, probability := range computeProbabilities(c.encodeFeatures(features), temperature) {
 		predictions[index] = prediction{classes[index], probability}
 	}
 	slices.SortStableFunc(predictions, func(a, b prediction) int { return cmp.Compare(b.probability, a.probability) })
@@ -148,14 +151,14 @@ func (c *classifier) encodeFeatures(features featureVector) []activeFeature {
 	return encoded
 }
 
-func computeProbabilities(features []activeFeature) classScores {
+func computeProbabilities(features []activeFeature, scoreDivisor float64) classScores {
 	var scores classScores
 	for _, feature := range features {
 		scores = addScaled(scores, *feature.weights, feature.value)
 	}
 	sum := 0.0
 	for index, score := range scores {
-		scores[index] = math.Exp(score)
+		scores[index] = math.Exp(score / scoreDivisor)
 		sum += scores[index]
 	}
 	return addScaled(classScores{}, scores, 1/sum)

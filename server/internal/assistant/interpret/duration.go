@@ -50,6 +50,9 @@ func matchDuration(tokens tokenList, start int) (token, int) {
 		}
 		unitIndex, count = start, 1
 	}
+	if upperBound, isRange := tokens.at(unitIndex).entity.(numberEntity); isNumber && isRange && upperBound.sign < 0 {
+		unitIndex, count = unitIndex+1, min(upperBound.value, maxDurationCount) // "4-6 weeks" is 6 weeks.
+	}
 	unit, isUnit := timeUnits[tokens.at(unitIndex).stem]
 	if !isUnit {
 		return token{}, 0

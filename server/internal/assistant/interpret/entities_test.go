@@ -33,7 +33,7 @@ func TestParseQuestion_FindsCommodities(t *testing.T) {
 func TestParseQuestion_NeverSubstitutesCoveredCommodity(t *testing.T) {
 	for _, question := range []string{
 		"soybean oil forecast", "cocoa butter price", "oat milk outlook", "goats price", "beer forecast",
-		"what about venison", "and turkey?", "wheat versus barley", "natural gas forecast",
+		"what about venison", "and turkey?", "wheat versus barley", "wheat straw price", "natural gas forecast",
 	} {
 		assert.Equal(t, Query{Intent: oapi.IntentUnsupported}, parseQuery("corn forecast", question), question)
 	}
@@ -98,6 +98,7 @@ func TestParseQuestion_ReadsSignedShocks(t *testing.T) {
 		"wheat with stocks a quarter lower":              -25,
 		"wheat if the dollar rises 25% against the euro": -20,
 		"wheat if the euro rises 5% against the dollar":  5,
+		"wheat with exports off 10%":                     -10,
 		"wheat if stocks halve":                          -50,
 		"wheat, energy −7,5%":                            -7.5,
 		"would wheat fall if stocks rise 10%":            10,
@@ -135,7 +136,7 @@ func TestParseQuestion_ReadsCueWordAsDriverOnlyInScenario(t *testing.T) {
 func TestParseQuestion_ReadsHorizons(t *testing.T) {
 	for phrase, expected := range map[string]int{
 		"12w": 12, "next quarter": 12, "in a month": 4, "in a fortnight": 2, "half a year out": 26,
-		"twenty-six weeks": 26, "in 90 days": 12, "in 12 months": 52,
+		"twenty-six weeks": 26, "in 90 days": 12, "in 12 months": 52, "in 4-6 weeks": 6,
 	} {
 		assert.Equal(t, expected, parseQuery("wheat forecast "+phrase).HorizonWeeks, phrase)
 	}
@@ -152,6 +153,7 @@ func TestParseQuestion_ReadsPeriods(t *testing.T) {
 		"wheat this time last year":           "2026-01-09 2026-01-09",
 		"what was wheat on May 15th":          "2026-05-15 2026-05-15",
 		"wheat price on 15.03.2025":           "2025-03-15 2025-03-15",
+		"how did wheat do over Christmas":     "2026-12-25 2026-12-25",
 		"wheat last January":                  "2026-01-01 2026-01-31",
 		"average wheat price last quarter":    "2026-10-01 2026-12-31",
 		"wheat over the last quarter":         "2026-10-09 2027-01-09",
@@ -161,5 +163,11 @@ func TestParseQuestion_ReadsPeriods(t *testing.T) {
 		if period := parseQuery(question).Period; assert.NotNil(t, period, question) {
 			assert.Equal(t, expected, period.Start.String()+" "+period.End.String(), question)
 		}
+	}
+}
+
+func TestParseQuestion_IgnoresNumbersThatAreNoParameters(t *testing.T) {
+	for _, question := range []string{"gouda 48% forecast", "Our tender closes on the 20th. Where is gouda likely to go?"} {
+		assert.Equal(t, parseQuery("gouda forecast"), parseQuery(question), question)
 	}
 }

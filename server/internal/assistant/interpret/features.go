@@ -5,11 +5,11 @@ import (
 	"strconv"
 )
 
-// Relative feature values. Concepts have the highest, because they carry over
-// to synonyms that no example contains.
+// Relative feature values, selected by cross-validation over the example templates.
 const (
-	wordScale        = 1.4
-	bigramScale      = 0.6
+	wordScale        = 1.7
+	phraseWordScale  = 0.7
+	bigramScale      = 0.9
 	conceptScale     = 1.6
 	conceptPairScale = 0.7
 	rareWordScale    = 1.2
@@ -31,7 +31,9 @@ func extractFeatures(parsed parsedText) featureVector {
 			if token.endsClause() || token.is("the") && !previous.is("is", "are") { // "What is the P90?" differs from "what is P90?".
 				continue
 			}
-			if !token.isInPhrase { // "Up to date" says nothing about dates.
+			if token.isInPhrase { // "Up to date" says little about dates.
+				features.add(token.stem, segment.weight*phraseWordScale)
+			} else {
 				features.add(token.stem, segment.weight*wordScale)
 			}
 			features.add(previous.stem+" "+token.stem, segment.weight*bigramScale)

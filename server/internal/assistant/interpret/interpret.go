@@ -15,11 +15,11 @@ import (
 	"sheaf/server/internal/oapi"
 )
 
-// The probabilities below which the best intent is not accepted. A question is
-// unfamiliar if it has a rare word and does not mention a market.
+// The probabilities below which the best intent is not accepted. In cross-validation,
+// about half of the predictions below minConfidence are wrong.
 const (
-	minConfidence           = 0.5
-	minUnfamiliarConfidence = 0.7
+	minConfidence        = 0.55
+	minRefusalConfidence = 0.7
 )
 
 // HelpTopicUnknownTerm is the HelpTopic of a request to define a term that has no topic.
@@ -53,7 +53,8 @@ type Result struct {
 	UncoveredName string
 	// IsCommand marks a request to change something, such as to set an alert.
 	IsCommand bool
-	// Candidates are the most probable intents of a question that was not understood.
+	// Candidates are the most probable intents of an uncertain question. If it is
+	// set, Query is only the best guess and must not be answered.
 	Candidates []oapi.Intent
 	// Keywords narrow a question about news or key dates.
 	Keywords Keywords
@@ -84,25 +85,27 @@ func ParseQuestion(input Input) Result {
 	markets := model.vocabulary.indexMarkets(input.Markets, input.Previous)
 	parsed := model.vocabulary.parseText(input.Question, markets, input.Today)
 	predictions := model.classifier.predict(extractFeatures(parsed))
+	if isDoubtfulRefusal(predictions[0], parsed) {
+		predictions = predictions[1:]
+	}
 	query := buildQuery(parsed, predictions[0].intent, input)
-	isUnderstood := sumProbabilities(predictions, predictions[0].intent, query.Intent, intentFollowUp) >= getMinConfidence(parsed, query)
+	confidence := sumProbabilities(predictions, predictions[0].intent, query.Intent, intentFollowUp)
+	isOffTopic := query.Intent == oapi.IntentUnsupported || confidence < minConfidence && isUnfamiliar(parsed)
 	unsupported := Query{Intent: oapi.IntentUnsupported}
 
 	switch {
 	case isCommand(parsed.getRequest()):
 		return Result{Query: unsupported, Context: input.Previous, IsCommand: true}
-	case query.Intent == oapi.IntentHelp && isUnderstood:
+	case query.Intent == oapi.IntentHelp && !isOffTopic:
 		return Result{Query: query, Context: input.Previous, HelpTopic: parsed.helpTopic}
-	case query.Intent == oapi.IntentUnsupported:
+	case isOffTopic:
 		return Result{Query: unsupported, Context: input.Previous, UncoveredName: findPricedDriver(parsed.getRequest())}
 	case isAboutOtherSubject(parsed, query, predictions[0].intent):
 		query.CommodityCodes, query.IsGroup, query.Threshold = nil, false, Threshold{}
 		name := cmp.Or(findUncoveredName(parsed.findSubjects()), findPricedDriver(parsed.getRequest()))
 		return Result{Query: unsupported, Context: query, UncoveredName: name}
-	case !isUnderstood:
-		subject := Query{CommodityCodes: query.CommodityCodes, IsGroup: query.IsGroup}
-		candidates := []oapi.Intent{query.Intent, predictions[1].intent, predictions[2].intent}
-		return Result{Query: unsupported, Context: subject, Candidates: candidates}
+	case confidence < minConfidence:
+		return Result{Query: query, Context: query, Candidates: []oapi.Intent{query.Intent, predictions[1].intent, predictions[2].intent}}
 	default:
 		return Result{
 			Query: query, Context: query, UncoveredName: findUncoveredName(parsed.getRequest()), Keywords: parsed.findKeywords(),
@@ -111,19 +114,22 @@ func ParseQuestion(input Input) Result {
 	}
 }
 
+// isDoubtfulRefusal reports whether best rejects a question that names a published
+// commodity with less than minRefusalConfidence and without an off-topic word.
+func isDoubtfulRefusal(best prediction, parsed parsedText) bool {
+	codes, _ := listNamedCodes(parsed.findSubjects())
+	return best.intent == oapi.IntentUnsupported && best.probability < minRefusalConfidence && len(codes) > 0 && !parsed.hasConcept("off_topic")
+}
+
 // isCommand detects "alert me when…" and "can you set my budget…".
 func isCommand(request tokenList) bool {
 	return request.at(request.skipWords(0, "can", "could", "will", "would", "you", "and", "now")).hasConcept("app_action")
 }
 
-func getMinConfidence(parsed parsedText, query Query) float64 {
-	request := parsed.getRequest()
-	hasRareWord := slices.ContainsFunc(request, func(t token) bool { return t.isRare })
-	mentionsMarket := request.hasConcept(commodityPlaceholder, groupPlaceholder, "all_markets", "market", "price", "forecast")
-	if hasRareWord && !mentionsMarket && query.Intent != oapi.IntentHelp {
-		return minUnfamiliarConfidence
-	}
-	return minConfidence
+// isUnfamiliar reports whether the request has a rare word and the question mentions no market.
+func isUnfamiliar(parsed parsedText) bool {
+	return slices.ContainsFunc(parsed.getRequest(), func(t token) bool { return t.isRare }) &&
+		!parsed.hasConcept(commodityPlaceholder, groupPlaceholder, "all_markets", "market", "price", "forecast")
 }
 
 func sumProbabilities(predictions []prediction, intents ...oapi.Intent) (sum float64) {

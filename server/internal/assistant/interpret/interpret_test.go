@@ -111,3 +111,11 @@ func TestTrainClassifier_IsDeterministic(t *testing.T) {
 
 	assert.Equal(t, trainClassifier(trainingSet), trainClassifier(trainingSet))
 }
+
+func TestParseQuestion_KeepsBestGuessOfUncertainQuestion(t *testing.T) {
+	result := parseConversation(testMarkets, "wheat news history accuracy calendar")
+
+	require.NotEmpty(t, result.Candidates)
+	assert.Equal(t, result.Candidates[0], result.Query.Intent)
+	assert.Equal(t, []string{"WHEAT"}, result.Query.CommodityCodes)
+}

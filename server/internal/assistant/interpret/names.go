@@ -108,6 +108,9 @@ func (m *marketIndex) matchName(tokens tokenList, start int) (token, int) {
 	if end == 0 {
 		return token{}, 0
 	}
+	if names[0].kind == nameCommodity && isDerivedProduct(tokens, end) {
+		names, end = []name{{kind: nameUncovered}}, end+1
+	}
 	text := tokens[start:end].joinText()
 	switch names[0].kind {
 	case nameDriver:

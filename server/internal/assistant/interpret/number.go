@@ -146,3 +146,11 @@ func addRemainder(value float64, tokens tokenList, start int, parse func(tokenLi
 
 // roundDecimals removes the binary floating-point error of a sum or product.
 func roundDecimals(value float64) float64 { return math.Round(value*1e6) / 1e6 }
+
+// matchOrdinal masks "20th" without a month, so that it is not read as a price.
+func matchOrdinal(tokens tokenList, start int) (token, int) {
+	if tokens[start].hasConcept(numberPlaceholder) && tokens.at(start+1).is("st", "nd", "rd", "th") {
+		return tokens[start+1], start + 2
+	}
+	return token{}, 0
+}

@@ -29,7 +29,7 @@ func (v *vocabulary) parseWords(words []string, markets *marketIndex, today cale
 	helpTopic := v.findHelpTopic(tokens)
 	for _, match := range []matcher{
 		markets.matchNameExceptCurrency, matchNumber, matchPercent, matchDuration, v.matchPrice,
-		newYearLikePriceMatcher(markets.previous), newDateMatcher(today), matchDatePart, markets.matchName,
+		newYearLikePriceMatcher(markets.previous), newDateMatcher(today), matchDatePart, markets.matchName, matchOrdinal, matchGrade,
 	} {
 		tokens = tokens.replaceMatches(match)
 	}

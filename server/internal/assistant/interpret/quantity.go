@@ -78,7 +78,7 @@ func (v *vocabulary) matchPrice(tokens tokenList, start int) (token, int) {
 	switch {
 	case !isNumber && price.unit != "", !isNumber && price.currency != "" && tokens.at(start-1).is("in", "many"):
 		return newPlaceholder(unitPlaceholder, Quotation{price.unit, price.currency}), end
-	case !isNumber:
+	case !isNumber, end == start+1 && price.value == 25 && tokens.at(end).is("december"): // "Over Christmas" is rewritten to "over 25 december".
 		return token{}, 0
 	case price.unit != "" && !hasPer && price.currency == "":
 		return newPlaceholder(volumePlaceholder, nil), end
@@ -106,4 +106,14 @@ func newYearLikePriceMatcher(previousQuery Query) matcher {
 		}
 		return newPlaceholder(pricePlaceholder, priceEntity{numberEntity: number}), start + 1
 	}
+}
+
+// matchGrade drops the fat or protein content of "gouda 48%", which is not a shock.
+func matchGrade(tokens tokenList, start int) (token, int) {
+	percent, isPercent := tokens.at(start + 1).entity.(percentEntity)
+	if !isPercent || percent.sign != 0 || !isSubject(tokens[start]) ||
+		tokens.hasConcept(driverPlaceholder, "up", "down", "above", "below", "continuation", "simulate") {
+		return token{}, 0
+	}
+	return tokens[start], start + 2
 }

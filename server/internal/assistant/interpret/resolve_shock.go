@@ -100,9 +100,9 @@ func findShockSign(tokens tokenList, percentIndex int) (sign float64) {
 	minDistance := math.MaxInt
 	for index, token := range tokens {
 		distance := 2*measureDistance(index, percentIndex) + measureDistance(index, driverIndex)
-		if token.hasConcept("up", "down", "above", "below") && distance < minDistance && !token.is("over", "under") {
+		if token.hasConcept("up", "down", "above", "below", "minus_sign") && distance < minDistance && !token.is("over", "under") {
 			minDistance, sign = distance, 1
-			if token.hasConcept("down", "below") {
+			if token.hasConcept("down", "below", "minus_sign") {
 				sign = -1
 			}
 		}

@@ -93,7 +93,7 @@ func (l tokenList) replaceMatches(match matcher) tokenList {
 }
 
 var (
-	punctuationReplacer = strings.NewReplacer("’", "'", "`", "'", "−", "-", "–", "-", "—", " - ", "...", ",")
+	punctuationReplacer = strings.NewReplacer("’", "'", "`", "'", "−", "-", "–", "-", "—", " - ", "...", ",", "≥", ">", "≤", "<")
 	contractionReplacer = strings.NewReplacer(
 		"won't", "will not", "can't", "can not", "n't", " not", "'ll", " will", "'re", " are", "'ve", " have",
 		"i'm", "i am", "'d ", " would ", "hat's", "hat is", "here's", "here is", "how's", "how is",

@@ -46,6 +46,12 @@ func hasUnknownSubject(request tokenList, canInherit bool) bool {
 	return false
 }
 
+// isDerivedProduct reports whether the word at index turns the commodity before it
+// into another product: "wheat straw". In "wheat oil +10%" it is a driver instead.
+func isDerivedProduct(tokens tokenList, index int) bool {
+	return tokens.at(index).hasConcept("derived_product") && !mentionsShock(tokens)
+}
+
 // findUncoveredName returns the first uncovered commodity in tokens, or "".
 func findUncoveredName(tokens tokenList) string {
 	for _, entity := range listEntities[commodityEntity](tokens) {
