@@ -40,6 +40,8 @@ const SegmentedControl = ({
                 variant="label"
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={maxFontScales.header}
               >
                 {option.label}
@@ -65,7 +67,7 @@ const createStyles = ({ colors, cardShadow }) =>
     segment: {
       flexGrow: 1,
       justifyContent: 'center',
-      paddingVertical: spacing.xs,
+      padding: spacing.xs,
       borderRadius: radii.field - SEGMENT_INSET,
       borderWidth: 1,
       borderColor: colors.tint,

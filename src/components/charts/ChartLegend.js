@@ -1,21 +1,34 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
+import { useIsNarrowLayout } from '../tools/useIsNarrowLayout';
 import SeriesSwatch from './SeriesSwatch';
 
-const ChartLegend = ({ allSeries }) => (
-  <View testID="chart-legend" style={styles.legend}>
-    {allSeries.map(series => (
-      <View key={series.id} style={styles.item}>
-        <SeriesSwatch series={series} />
-        <AppText variant="axis" color="textSecondary" style={styles.label}>
-          {series.label}
-        </AppText>
-      </View>
-    ))}
-  </View>
-);
+const ChartLegend = ({ allSeries }) => {
+  const isLargeText = useIsLargeText();
+  // Smaller gaps keep a fan chart's four items on one line.
+  const isCompact = useIsNarrowLayout() && !isLargeText;
+  return (
+    <View
+      testID="chart-legend"
+      style={[styles.legend, isCompact && styles.compactLegend]}
+    >
+      {allSeries.map(series => (
+        <View
+          key={series.id}
+          style={[styles.item, isCompact && styles.compactItem]}
+        >
+          <SeriesSwatch series={series} />
+          <AppText variant="axis" color="textSecondary" style={styles.label}>
+            {series.label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+};
 
 export default ChartLegend;
 
@@ -23,14 +36,16 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.sm,
+    columnGap: spacing.md,
     rowGap: spacing.xs,
   },
   item: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 3,
+    gap: 5,
     maxWidth: '100%',
   },
+  compactLegend: { columnGap: 7 },
+  compactItem: { gap: 3 },
   label: { flexShrink: 1 },
 });

@@ -44,7 +44,7 @@ export const computeReadoutLayout = ({
     bandCount > 0 ? 2 * valueLength + 1 : valueLength,
   );
 
-  const { variant, columnShares } =
+  const { variant, characterWidth, columnShares } =
     READOUT_FORMATS.find(
       format =>
         characterCount * format.characterWidth * fontScale + CELL_GAP <=
@@ -53,8 +53,13 @@ export const computeReadoutLayout = ({
 
   const cellCount = max(snapPoints, snapPoint => snapPoint.entries.length);
   const columnCount = Math.min(cellCount, columnShares.length);
-  // Only a full row with two ranges in it needs unequal columns.
-  const hasEqualColumns = bandCount < 2 || columnCount < columnShares.length;
+  const fitsEqualColumn =
+    characterCount * characterWidth * fontScale <= width / columnCount;
+  // Only a full row with two ranges, or with one long range, needs unequal columns.
+  const hasEqualColumns =
+    bandCount === 0 ||
+    (bandCount === 1 && fitsEqualColumn) ||
+    columnCount < columnShares.length;
   const cellWidths = Array.from({ length: cellCount }, (_, index) =>
     Math.floor(
       hasEqualColumns

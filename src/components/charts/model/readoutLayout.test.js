@@ -27,14 +27,20 @@ it.each([
   expect(layout.cellWidths).toEqual(expectedWidths);
 });
 
-it('uses equal columns for two lines and one band', () => {
-  const [lineEntry, bandEntry] = createSnapPoints(102.8)[1].entries;
-  const snapPoints = [{ entries: [lineEntry, lineEntry, bandEntry] }];
-  expect(
-    computeReadoutLayout({ snapPoints, decimals: 1, width: 324, fontScale: 1 })
-      .cellWidths,
-  ).toEqual([108, 108, 108]);
-});
+it.each([
+  [1, [108, 108, 108]],
+  [2, [81, 126, 116]],
+])(
+  'fits two lines and one band with %d decimals',
+  (decimals, expectedWidths) => {
+    const [lineEntry, bandEntry] = createSnapPoints(102.8)[1].entries;
+    const snapPoints = [{ entries: [lineEntry, lineEntry, bandEntry] }];
+    expect(
+      computeReadoutLayout({ snapPoints, decimals, width: 324, fontScale: 1 })
+        .cellWidths,
+    ).toEqual(expectedWidths);
+  },
+);
 
 it('gives a single cell the whole width', () => {
   const snapPoints = createSnapPoints(228.5).slice(0, 1);

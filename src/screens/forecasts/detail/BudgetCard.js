@@ -39,10 +39,6 @@ const BudgetCard = ({
   const { t } = useTranslation('forecasts');
   const unit = formatPriceUnit(commodity);
   const isNarrow = useIsNarrow();
-  const fitsUnit =
-    formatPrice(forecast.lastPrice, commodity.priceDecimals).length +
-      unit.length <=
-    FIELD_CHARACTER_COUNTS[isNarrow ? 'narrow' : 'regular'];
   const [isFocused, setIsFocused] = useState(false);
   const { form, changePrice, cancelEditing, removeBudget, isRemoving } =
     useBudgetForm({
@@ -50,6 +46,14 @@ const BudgetCard = ({
       commodity,
       lastPrice: forecast.lastPrice,
     });
+
+  const priceLength = Math.max(
+    form.values.price.length,
+    formatPrice(forecast.lastPrice, commodity.priceDecimals).length,
+  );
+  const fitsUnit =
+    priceLength + unit.length <=
+    FIELD_CHARACTER_COUNTS[isNarrow ? 'narrow' : 'regular'];
 
   // A probability holds only for the saved price and the forecast that it was computed from.
   const probability =

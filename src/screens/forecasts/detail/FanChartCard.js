@@ -18,6 +18,9 @@ import HorizonSelector from '../../../components/HorizonSelector';
 import ChartGuideSheet from './ChartGuideSheet';
 import QuantileSheet from './QuantileSheet';
 
+/** With less room beside the links, the captions take a row of their own. */
+const MIN_CAPTION_WIDTH = 140;
+
 const FanChartCard = ({
   commodity,
   forecast,
@@ -95,7 +98,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
-  captions: { flexShrink: 1 },
+  captions: { flexGrow: 1, flexBasis: MIN_CAPTION_WIDTH },
   links: {
     flexShrink: 1,
     flexDirection: 'row',
