@@ -141,7 +141,7 @@ let me: lemme
 do not know: dunno
 level: lvl
 drop: drp
-news: actualities
+news: actualities, nws
 hipro: hi pro 48, hipro 48
 rapeseed: 00 rapeseed, double zero rapeseed
 young bulls: r 3 young bulls, young bulls r 3
