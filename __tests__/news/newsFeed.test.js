@@ -61,7 +61,7 @@ describe('feed', () => {
       expect(listDayHeadings()).toEqual([
         'Today',
         'Yesterday',
-        expect.stringMatching(/^\w{3} \d Jan$/),
+        expect.stringMatching(/^\w{3} \d\sJan$/),
       ]);
     });
 

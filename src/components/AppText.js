@@ -7,7 +7,7 @@ import FittedText from './FittedText';
 /**
  * `variant` is a key of `typography`. `color` is a key or a value of the theme's
  * colours. `tabular` gives all digits the same width. A string in `children`
- * never wraps inside a date or a price.
+ * never wraps between a number and its month or unit.
  */
 const AppText = ({
   variant = 'body',

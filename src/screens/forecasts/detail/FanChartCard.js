@@ -18,9 +18,6 @@ import HorizonSelector from '../../../components/HorizonSelector';
 import ChartGuideSheet from './ChartGuideSheet';
 import QuantileSheet from './QuantileSheet';
 
-/** With less room beside the links, the captions take a row of their own. */
-const MIN_CAPTION_WIDTH = 140;
-
 const FanChartCard = ({
   commodity,
   forecast,
@@ -98,7 +95,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
-  captions: { flexGrow: 1, flexBasis: MIN_CAPTION_WIDTH },
+  captions: { flexShrink: 1 },
   links: {
     flexShrink: 1,
     flexDirection: 'row',
