@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
-import { useIsNarrowLayout } from '../tools/useIsNarrowLayout';
+import { BREAKPOINTS, useIsNarrowerThan } from '../../hooks/useIsNarrowerThan';
 import SeriesSwatch from './SeriesSwatch';
 
 const ChartLegend = ({ allSeries }) => {
   const isLargeText = useIsLargeText();
   // Smaller gaps keep a fan chart's four items on one line.
-  const isCompact = useIsNarrowLayout() && !isLargeText;
+  const isCompact = useIsNarrowerThan(BREAKPOINTS.smallPhone) && !isLargeText;
   return (
     <View
       testID="chart-legend"

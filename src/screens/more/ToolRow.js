@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import Tag from '../../components/Tag';
-import { useIsNarrowLayout } from '../../components/tools/useIsNarrowLayout';
+import { BREAKPOINTS, useIsNarrowerThan } from '../../hooks/useIsNarrowerThan';
 import { useHasEntitlement } from '../../hooks/useSession';
 
 const ToolRow = ({ tool, onPress }) => {
   const { t } = useTranslation('more');
   const isEntitled = useHasEntitlement(tool.entitlement);
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowerThan(BREAKPOINTS.smallPhone);
   const lockIndicator = isNarrow ? (
     <Icon name="lock" size={18} />
   ) : (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Tag from '../../components/Tag';
-import { useIsNarrowLayout } from '../../components/tools/useIsNarrowLayout';
+import { BREAKPOINTS, useIsNarrowerThan } from '../../hooks/useIsNarrowerThan';
 import {
   formatDate,
   formatPercent,
@@ -19,7 +19,7 @@ const PathReadout = ({
   commodity,
 }) => {
   const { t } = useTranslation('reaction');
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowerThan(BREAKPOINTS.smallPhone);
   const isLargeText = useIsLargeText();
   const effect = pathEffects.find(item => item.date === date);
   const formatValue = value => formatPrice(value, commodity.priceDecimals);

@@ -6,7 +6,7 @@ import FieldError from '../../components/FieldError';
 import IconButton from '../../components/IconButton';
 import TextField from '../../components/TextField';
 import Slider from '../../components/tools/Slider';
-import { useIsNarrowLayout } from '../../components/tools/useIsNarrowLayout';
+import { BREAKPOINTS, useIsNarrowerThan } from '../../hooks/useIsNarrowerThan';
 import { fonts, radii, spacing } from '../../theme';
 import { formatShockPercent } from './shock';
 
@@ -17,7 +17,7 @@ const SIGN_BUTTON_INSET = 2;
 /** `input` is the result of `useShockInput`. */
 const ShockControl = ({ input, disabled, onLayout, onFocusChange }) => {
   const { t } = useTranslation('reaction');
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowerThan(BREAKPOINTS.smallPhone);
   const { min, max, value } = input.sliderProps;
   const scaleLabels = [formatShockPercent(min), '0', formatShockPercent(max)];
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
-import { useIsNarrowLayout } from '../../components/tools/useIsNarrowLayout';
+import { BREAKPOINTS, useIsNarrowerThan } from '../../hooks/useIsNarrowerThan';
 import { formatDate, formatPrice } from '../../format';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing, useThemedStyles } from '../../theme';
@@ -16,7 +16,7 @@ const WeekReadout = ({
 }) => {
   const { t } = useTranslation('seasonal');
   const styles = useThemedStyles(createStyles);
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowerThan(BREAKPOINTS.smallPhone);
   const isLargeText = useIsLargeText();
   const formatValue = value => formatPrice(value, decimals);
   const bounds = points.range ? [points.range.low, points.range.high] : [null];

@@ -11,7 +11,10 @@ import TextField from '../../../components/TextField';
 import { formatPrice, formatPriceUnit } from '../../../format';
 import { fonts, sizes, spacing } from '../../../theme';
 import Columns from '../Columns';
-import { useIsNarrow } from '../useIsNarrow';
+import {
+  BREAKPOINTS,
+  useIsNarrowerThan,
+} from '../../../hooks/useIsNarrowerThan';
 import BudgetChance from './BudgetChance';
 import CardQueryView from './CardQueryView';
 import { useBudgetForm } from './useBudgetForm';
@@ -38,7 +41,7 @@ const BudgetCard = ({
 }) => {
   const { t } = useTranslation('forecasts');
   const unit = formatPriceUnit(commodity);
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowerThan(BREAKPOINTS.regularPhone);
   const [isFocused, setIsFocused] = useState(false);
   const { form, changePrice, cancelEditing, removeBudget, isRemoving } =
     useBudgetForm({

@@ -5,12 +5,15 @@ import AppText from '../../../components/AppText';
 import { formatRecentDate } from '../../../format';
 import { sizes } from '../../../theme';
 import Metric from '../Metric';
-import { useIsNarrow } from '../useIsNarrow';
+import {
+  BREAKPOINTS,
+  useIsNarrowerThan,
+} from '../../../hooks/useIsNarrowerThan';
 
 /** The chance of a price above the budget or, without a `probability`, the `placeholder` text. */
 const BudgetChance = ({ probability, placeholder }) => {
   const { t } = useTranslation('forecasts');
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowerThan(BREAKPOINTS.regularPhone);
   return (
     <View aria-live="polite" style={styles.container}>
       {probability ? (

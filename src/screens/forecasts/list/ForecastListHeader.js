@@ -9,7 +9,10 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import TextField from '../../../components/TextField';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { spacing } from '../../../theme';
-import { useIsNarrow } from '../useIsNarrow';
+import {
+  BREAKPOINTS,
+  useIsNarrowerThan,
+} from '../../../hooks/useIsNarrowerThan';
 import {
   MIN_COUNT_FOR_FILTERS,
   MIN_COUNT_FOR_ORDERING,
@@ -29,7 +32,8 @@ const ForecastListHeader = ({
   const isSearching = searchText !== null;
   useAndroidBack(useIsFocused() && isSearching, () => onSearchTextChange(null));
 
-  const subtitle = t(useIsNarrow() ? 'list.shortSubtitle' : 'list.subtitle', {
+  const isNarrow = useIsNarrowerThan(BREAKPOINTS.regularPhone);
+  const subtitle = t(isNarrow ? 'list.shortSubtitle' : 'list.subtitle', {
     count: items.length,
     riseCount: items.filter(({ forecast }) => forecast.pathChangePct > 0)
       .length,

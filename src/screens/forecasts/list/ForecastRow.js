@@ -20,7 +20,10 @@ import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsForecastUnread } from '../../../hooks/useReadState';
 import { spacing } from '../../../theme';
 import { getAgeDays, isForecastStale } from '../forecastAge';
-import { useIsNarrow } from '../useIsNarrow';
+import {
+  BREAKPOINTS,
+  useIsNarrowerThan,
+} from '../../../hooks/useIsNarrowerThan';
 
 const REGULAR_SIZES = { icon: 42, sparkline: 56, gap: 10 };
 const COMPACT_SIZES = { icon: 34, sparkline: 36, gap: 7 };
@@ -29,7 +32,7 @@ const COMPACT_SIZES = { icon: 34, sparkline: 36, gap: 7 };
 const ForecastRow = ({ commodity, forecast, now }) => {
   const { t } = useTranslation('forecasts');
   const navigation = useNavigation();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowerThan(BREAKPOINTS.regularPhone);
   const isLargeText = useIsLargeText();
   const isUnread = useIsForecastUnread(forecast);
 

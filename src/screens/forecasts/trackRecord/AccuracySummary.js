@@ -7,7 +7,10 @@ import { formatPercent, roundDecimal } from '../../../format';
 import { spacing } from '../../../theme';
 import Columns from '../Columns';
 import Metric from '../Metric';
-import { useIsNarrow } from '../useIsNarrow';
+import {
+  BREAKPOINTS,
+  useIsNarrowerThan,
+} from '../../../hooks/useIsNarrowerThan';
 import { MIN_OUTCOME_COUNT } from './horizonAccuracy';
 import OutcomeStrip from './OutcomeStrip';
 
@@ -15,7 +18,7 @@ const formatError = errorPct => formatPercent(errorPct, { signed: false });
 
 const AccuracyMetrics = ({ horizon, isDetailed }) => {
   const { t } = useTranslation('forecasts', { keyPrefix: 'trackRecord' });
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowerThan(BREAKPOINTS.regularPhone);
   const formatCoverage = insideCount =>
     t('coverage', { insideCount, outcomeCount: horizon.outcomeCount });
   const outerCoverage = formatCoverage(horizon.p10P90CoverageCount);
