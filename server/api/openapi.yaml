@@ -1817,7 +1817,8 @@ components:
       properties:
         kind:
           type: string
-          enum: [forecast, accuracy, reaction, seasonal, briefing, news]
+          enum:
+            [forecast, accuracy, reaction, seasonal, briefing, key_dates, news]
         label: { type: string }
         id: { $ref: '#/components/schemas/Id' }
         commodityCode: { $ref: '#/components/schemas/CommodityCode' }

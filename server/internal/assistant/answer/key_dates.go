@@ -35,7 +35,7 @@ func (c *composer) composeKeyDates(ctx context.Context) error {
 	if omittedCount := len(dates) - maxListedDateCount; omittedCount > 0 {
 		c.addSentence("The briefings list %s, up to %s.", formatCount(omittedCount, "more date"), c.formatDate(getLast(dates).Date))
 	}
-	c.addSource(oapi.AnswerSource{Kind: oapi.AnswerSourceKindBriefing, ID: &dates[0].BriefingID, Label: "Dates in the briefing"})
+	c.addSource(oapi.AnswerSource{Kind: oapi.AnswerSourceKindKeyDates, ID: &dates[0].BriefingID, Label: "Dates in the briefing"})
 	return nil
 }
 

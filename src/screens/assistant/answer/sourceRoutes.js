@@ -16,6 +16,8 @@ const ROUTE_FACTORIES = {
     createCommodityRoute('SeasonalAnalysis', source, { years: source.years }),
   briefing: ({ id }) =>
     id && { name: 'BriefingDetail', params: { briefingId: id } },
+  key_dates: ({ id }) =>
+    id && { name: 'BriefingDetail', params: { briefingId: id, part: 'dates' } },
   news: ({ url, label }) =>
     url && { name: 'Article', params: { url, title: label } },
 };

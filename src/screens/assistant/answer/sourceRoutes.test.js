@@ -21,6 +21,7 @@ test.each([
   ],
   ['seasonal', 'SeasonalAnalysis', { commodityCode: 'CORN', years: 5 }],
   ['briefing', 'BriefingDetail', { briefingId: SOURCE.id }],
+  ['key_dates', 'BriefingDetail', { briefingId: SOURCE.id, part: 'dates' }],
   ['news', 'Article', { url: SOURCE.url, title: 'Headline' }],
 ])('a %s source opens %s', (kind, name, params) => {
   expect(getSourceRoute({ ...SOURCE, kind })).toEqual({ name, params });
