@@ -18,6 +18,9 @@ const OTHER_COMMODITY_PATTERN = new RegExp(
   'i',
 );
 
+// The PDF breaks lines, and the screen has non-breaking spaces in dates and prices.
+const normalizeWhitespace = text => text.replace(/\s+/g, ' ');
+
 const openLatestBriefing = async page => {
   const user = await createUser(TEST_LOGINS.wheatAndCocoa);
   await signIn(page, user);
@@ -44,7 +47,7 @@ const sharePdf = async page => {
     input: Buffer.from(base64, 'base64'),
     encoding: 'utf8',
   });
-  return { ...file, text: text.replace(/\s+/g, ' ') };
+  return { ...file, text: normalizeWhitespace(text) };
 };
 
 test('acceptance check 4: briefing shares as PDF', async ({ page }) => {
@@ -57,7 +60,8 @@ test('acceptance check 4: briefing shares as PDF', async ({ page }) => {
   const sections = page.getByTestId('commodity-overview');
   await expect(sections).toHaveCount(2);
   for (const section of await sections.all()) {
-    expect(text).toContain(await section.getByTestId('p').first().innerText());
+    const paragraph = await section.getByTestId('p').first().innerText();
+    expect(text).toContain(normalizeWhitespace(paragraph));
   }
   expect(text).toContain('not investment advice');
   expect(text).not.toMatch(OTHER_COMMODITY_PATTERN);
