@@ -25,3 +25,24 @@ export const askQuestion = async (page, question) => {
   await expect(page.getByTestId('question').last()).toHaveText(question);
   await expect(getButton(page, 'Send')).toBeVisible();
 };
+
+export const QUESTION = 'chart corn path';
+
+export const openLatestConversation = async page => {
+  await pressButton(page, 'Conversation history');
+  await page.getByTestId('conversation-row').first().click();
+};
+
+/** Passes the chunks of each answer through `transformChunks`. */
+export const transformAnswers = (stub, transformChunks) => {
+  const { handleRequest } = stub;
+  stub.handleRequest = request => {
+    const response = handleRequest(request);
+    return request.url === '/assistant/ask'
+      ? { ...response, chunks: transformChunks(response.chunks) }
+      : response;
+  };
+};
+
+export const formatDelta = text =>
+  `event:delta\ndata:${JSON.stringify({ text })}\n\n`;
